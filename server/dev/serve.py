@@ -1,0 +1,64 @@
+"""The development entry point: the production app with a fake mail sender and an adjustable clock."""
+
+import asyncio
+import signal
+from contextlib import AsyncExitStack
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import typer
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.config import create_development_config
+from dev.databases import create_database_if_missing, create_temporary_database, get_development_database_url
+from dev.fakes import AdjustableClock, RecordingMailSender
+from dev.router import create_dev_router
+from weirline.app import create_app
+from weirline.config import Config
+from weirline.migration import upgrade_database
+
+UPLOAD_DIRECTORY = Path(__file__).parent.parent / ".uploads"
+
+
+def create_development_app(config: Config) -> FastAPI:
+    clock = AdjustableClock()
+    mail_sender = RecordingMailSender()
+    app = create_app(config, clock, mail_sender)
+    app.include_router(create_dev_router(clock, mail_sender))
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["*"],
+    )
+    return app
+
+
+async def run_server(port: int, is_temporary: bool) -> None:
+    async with AsyncExitStack() as stack:
+        if is_temporary:
+            database_url = await stack.enter_async_context(create_temporary_database())
+            upload_directory = Path(stack.enter_context(TemporaryDirectory()))
+        else:
+            database_url = get_development_database_url()
+            upload_directory = UPLOAD_DIRECTORY
+            await create_database_if_missing(database_url)
+            await upgrade_database(database_url)
+        app = create_development_app(create_development_config(database_url, upload_directory))
+        server_config = uvicorn.Config(app, port=port, log_level="warning", timeout_graceful_shutdown=1)
+        # Uvicorn raises its stop signal again on return, which would skip the stack's clean-up.
+        for stop_signal in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(stop_signal, lambda _signal, _frame: None)
+        await uvicorn.Server(server_config).serve()
+
+
+def serve_api(port: int = 8000, temporary: bool = False) -> None:
+    """Serve on loopback. With --temporary, use an empty database that is dropped on exit."""
+    asyncio.run(run_server(port, temporary))
+
+
+if __name__ == "__main__":
+    typer.run(serve_api)

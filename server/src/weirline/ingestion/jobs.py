@@ -1,0 +1,27 @@
+from datetime import timedelta
+
+from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from weirline.context import AppContext
+from weirline.ingestion.models import GatewayRejection
+from weirline.scheduler import Job
+
+REJECTION_RETENTION = timedelta(days=7)
+MAX_REJECTIONS_PER_SITE = 100
+
+
+async def delete_old_rejections(context: AppContext, session: AsyncSession) -> None:
+    key_columns = (GatewayRejection.site_id, GatewayRejection.code, GatewayRejection.reason)
+    rank = func.row_number().over(
+        partition_by=GatewayRejection.site_id, order_by=GatewayRejection.last_at.desc()
+    )
+    ranked = select(*key_columns, rank.label("rank")).subquery()
+    surplus = select(ranked.c.site_id, ranked.c.code, ranked.c.reason).where(
+        ranked.c.rank > MAX_REJECTIONS_PER_SITE
+    )
+    is_expired = GatewayRejection.last_at < context.clock.get_time() - REJECTION_RETENTION
+    await session.execute(delete(GatewayRejection).where(is_expired | tuple_(*key_columns).in_(surplus)))
+
+
+REJECTION_CLEANUP_JOB = Job(delete_old_rejections, interval_s=600)

@@ -1,0 +1,89 @@
+"""One ingestion transaction: lock the sites, load their state, apply the reports, write the result."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from weirline.alarms.persistence import load_open_alarms, save_alarm_changes
+from weirline.bulk import execute_for_records
+from weirline.ingestion import statements
+from weirline.ingestion.batch import Batch, DeviceStatus, PointState, SiteState
+from weirline.ingestion.reports import Submission, SubmissionResult
+from weirline.realtime.changes import publish_change
+from weirline.settings.service import get_settings
+
+
+async def ingest_submissions(
+    session: AsyncSession, submissions: list[Submission], now: datetime
+) -> list[SubmissionResult]:
+    settings = await get_settings(session)
+    sites = await lock_and_load_sites(session, submissions)
+    batch = Batch(sites, settings.zone_info, settings.offline_after)
+    results = batch.apply_submissions(submissions)
+
+    await insert_readings(session, batch)
+    await execute_for_records(session, statements.UPDATE_POINTS, batch.changed_points.values())
+    await execute_for_records(session, statements.UPDATE_DEVICES, batch.changed_devices.values())
+    await execute_for_records(session, statements.UPSERT_STATE_INTERVALS, batch.intervals.values())
+    await execute_for_records(session, statements.INSERT_LATE_STATES, batch.late_states)
+    await execute_for_records(session, statements.UPDATE_SITES, batch.changed_sites.values())
+    await save_alarm_changes(session, batch.alarm_changes, now)
+    await save_rejections(session, batch, now)
+    publish_change(session, "report", batch.changed_sites)
+    return results
+
+
+async def lock_and_load_sites(session: AsyncSession, submissions: list[Submission]) -> dict[UUID, SiteState]:
+    parameters = {"site_ids": list({submission.site_id for submission in submissions})}
+    sites = {row.id: SiteState(*row) for row in await session.execute(statements.LOCK_SITES, parameters)}
+    parameters = {"site_ids": list(sites)}
+
+    points: dict[UUID | None, PointState] = {}
+    for code, *columns in await session.execute(statements.SELECT_POINTS, parameters):
+        point = PointState(*columns)
+        points[point.id] = sites[point.site_id].points_by_code[code] = point
+
+    devices: dict[UUID | None, DeviceStatus] = {}
+    if any(report.device_states for submission in submissions for report in submission.reports):
+        for code, *columns in await session.execute(statements.SELECT_DEVICES, parameters):
+            device = DeviceStatus(*columns)
+            devices[device.id] = sites[device.site_id].devices_by_code[code] = device
+
+    for alarm in await load_open_alarms(session, sites):
+        if alarm.kind == "device_fault":
+            if alarm.device_id in devices:
+                devices[alarm.device_id].fault_alarm = alarm
+        elif alarm.point_id is None:
+            sites[alarm.site_id].offline_alarm = alarm
+        elif alarm.kind == "offline":
+            points[alarm.point_id].stale_alarm = alarm
+        else:
+            points[alarm.point_id].threshold_alarm = alarm
+    return sites
+
+
+async def insert_readings(session: AsyncSession, batch: Batch) -> None:
+    """Insert the readings, and recount those that were already stored as duplicates."""
+    if not batch.readings:
+        return
+    series_ids, times = zip(*batch.readings, strict=True)
+    values = [value for value, _ in batch.readings.values()]
+    duplicates = await session.execute(
+        statements.INSERT_READINGS, {"series_id": series_ids, "at": times, "value": values}
+    )
+    for series_id, at in duplicates:
+        _, result = batch.readings[series_id, at]
+        result.stored_count -= 1
+        result.duplicate_count += 1
+
+
+async def save_rejections(session: AsyncSession, batch: Batch, now: datetime) -> None:
+    if not batch.rejection_counts:
+        return
+    site_ids, codes, reasons = zip(*batch.rejection_counts, strict=True)
+    counts = list(batch.rejection_counts.values())
+    await session.execute(
+        statements.UPSERT_REJECTIONS,
+        {"site_id": site_ids, "code": codes, "reason": reasons, "count": counts, "now": now},
+    )

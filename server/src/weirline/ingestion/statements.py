@@ -1,0 +1,103 @@
+"""The set-based statements of ingestion. Each array parameter holds one column."""
+
+from sqlalchemy import text
+
+LOCK_SITES = text("""
+    SELECT id, gateway_key_hash, last_report_at, online_since, has_outage_alarm, clock_offset_s
+    FROM sites WHERE id = ANY(:site_ids) AND archived_at IS NULL
+    ORDER BY id FOR NO KEY UPDATE
+""")
+
+SELECT_POINTS = text("""
+    SELECT code, id, site_id, low, high, in_range_count, series_id, last_value, last_at
+    FROM points WHERE site_id = ANY(:site_ids) AND archived_at IS NULL
+""")
+
+SELECT_DEVICES = text("""
+    SELECT code, id, site_id, state, state_since, state_reported_at, interval_start_at
+    FROM devices WHERE site_id = ANY(:site_ids) AND archived_at IS NULL
+""")
+
+# Rolls up only the inserted rows, and returns the readings that were already stored.
+INSERT_READINGS = text("""
+    WITH new AS (
+        SELECT * FROM unnest(CAST(:series_id AS int[]), CAST(:at AS timestamptz[]), CAST(:value AS float8[]))
+            AS new (series_id, at, value)
+    ), inserted AS (
+        INSERT INTO readings (series_id, at, value) SELECT * FROM new ON CONFLICT DO NOTHING
+        RETURNING series_id, at, value
+    ), rolled_up AS (
+        INSERT INTO hourly_rollups AS rollups
+            (series_id, hour, min_value, max_value, value_sum, reading_count)
+        SELECT series_id, date_bin('1 hour', at, timestamptz 'epoch'),
+            min(value), max(value), sum(value), count(*)
+        FROM inserted GROUP BY 1, 2
+        ON CONFLICT (series_id, hour) DO UPDATE SET
+            min_value = least(rollups.min_value, excluded.min_value),
+            max_value = greatest(rollups.max_value, excluded.max_value),
+            value_sum = rollups.value_sum + excluded.value_sum,
+            reading_count = rollups.reading_count + excluded.reading_count
+    )
+    SELECT series_id, at FROM new EXCEPT SELECT series_id, at FROM inserted
+""")
+
+UPDATE_POINTS = text("""
+    UPDATE points SET last_value = new.last_value, last_at = new.last_at, in_range_count = new.in_range_count
+    FROM unnest(
+        CAST(:series_id AS int[]), CAST(:last_value AS float8[]), CAST(:last_at AS timestamptz[]),
+        CAST(:in_range_count AS int[])
+    ) AS new (series_id, last_value, last_at, in_range_count)
+    WHERE points.series_id = new.series_id
+""")
+
+UPDATE_DEVICES = text("""
+    UPDATE devices SET state = new.state, state_since = new.state_since,
+        state_reported_at = new.state_reported_at, interval_start_at = new.interval_start_at
+    FROM unnest(
+        CAST(:id AS uuid[]), CAST(:state AS text[]), CAST(:state_since AS timestamptz[]),
+        CAST(:state_reported_at AS timestamptz[]), CAST(:interval_start_at AS timestamptz[])
+    ) AS new (id, state, state_since, state_reported_at, interval_start_at)
+    WHERE devices.id = new.id
+""")
+
+UPSERT_STATE_INTERVALS = text("""
+    INSERT INTO device_state_intervals (device_id, start_at, last_reported_at, state)
+    SELECT * FROM unnest(
+        CAST(:device_id AS uuid[]), CAST(:start_at AS timestamptz[]),
+        CAST(:last_reported_at AS timestamptz[]), CAST(:state AS text[])
+    )
+    ON CONFLICT (device_id, start_at) DO UPDATE SET last_reported_at = excluded.last_reported_at
+""")
+
+# A backfilled state enters the history unless an interval already covers its time.
+INSERT_LATE_STATES = text("""
+    INSERT INTO device_state_intervals (device_id, start_at, last_reported_at, state)
+    SELECT device_id, start_at, start_at, state
+    FROM unnest(CAST(:device_id AS uuid[]), CAST(:start_at AS timestamptz[]), CAST(:state AS text[]))
+        AS new (device_id, start_at, state)
+    WHERE new.start_at > coalesce((
+        SELECT last_reported_at FROM device_state_intervals AS previous
+        WHERE previous.device_id = new.device_id AND previous.start_at <= new.start_at
+        ORDER BY previous.start_at DESC LIMIT 1
+    ), '-infinity')
+    ON CONFLICT DO NOTHING
+""")
+
+UPDATE_SITES = text("""
+    UPDATE sites SET last_report_at = new.last_report_at, online_since = new.online_since,
+        has_outage_alarm = new.has_outage_alarm, clock_offset_s = new.clock_offset_s
+    FROM unnest(
+        CAST(:id AS uuid[]), CAST(:last_report_at AS timestamptz[]), CAST(:online_since AS timestamptz[]),
+        CAST(:has_outage_alarm AS boolean[]), CAST(:clock_offset_s AS float8[])
+    ) AS new (id, last_report_at, online_since, has_outage_alarm, clock_offset_s)
+    WHERE sites.id = new.id
+""")
+
+UPSERT_REJECTIONS = text("""
+    INSERT INTO gateway_rejections AS rejections (site_id, code, reason, occurrence_count, last_at)
+    SELECT *, CAST(:now AS timestamptz) FROM unnest(
+        CAST(:site_id AS uuid[]), CAST(:code AS text[]), CAST(:reason AS text[]), CAST(:count AS int[])
+    )
+    ON CONFLICT (site_id, code, reason) DO UPDATE SET
+        occurrence_count = rejections.occurrence_count + excluded.occurrence_count, last_at = excluded.last_at
+""")

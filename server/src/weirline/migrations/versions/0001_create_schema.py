@@ -1,0 +1,304 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "hourly_rollups",
+        sa.Column("series_id", sa.Integer(), nullable=False),
+        sa.Column("hour", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("min_value", sa.Double(), nullable=False),
+        sa.Column("max_value", sa.Double(), nullable=False),
+        sa.Column("value_sum", sa.Double(), nullable=False),
+        sa.Column("reading_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "hour", name=op.f("pk_hourly_rollups")),
+        postgresql_with={"fillfactor": 70},
+    )
+    op.create_table(
+        "job_runs",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("window_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "readings",
+        sa.Column("series_id", sa.Integer(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "at", name=op.f("pk_readings")),
+    )
+    op.create_table(
+        "settings",
+        sa.Column("id", sa.Integer(), server_default="1", autoincrement=False, nullable=False),
+        sa.Column("support_phone", sa.Text(), server_default="", nullable=False),
+        sa.Column("support_email", sa.Text(), server_default="", nullable=False),
+        sa.Column("offline_after_min", sa.Integer(), server_default="15", nullable=False),
+        sa.Column("command_timeout_s", sa.Integer(), server_default="60", nullable=False),
+        sa.Column("escalate_after_min", sa.Integer(), server_default="15", nullable=False),
+        sa.Column("time_zone", sa.Text(), server_default="Asia/Shanghai", nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_settings_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_settings")),
+    )
+    op.create_table(
+        "sites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("address_text", sa.Text(), nullable=False),
+        sa.Column("gateway_key_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("last_report_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("online_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_outage_alarm", sa.Boolean(), nullable=False),
+        sa.Column("clock_offset_s", sa.Double(), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
+        sa.UniqueConstraint("gateway_key_hash", name=op.f("uq_sites_gateway_key_hash")),
+        postgresql_with={"fillfactor": 70},
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("notifications_enabled", sa.Boolean(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("email IS NOT NULL OR role <> 'admin'", name=op.f("ck_users_admin_has_email")),
+        sa.CheckConstraint("email IS NOT NULL OR phone IS NOT NULL", name=op.f("ck_users_has_identifier")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(
+        "uq_users_active_email", "users", ["email"], unique=True, postgresql_where=sa.text("active")
+    )
+    op.create_index(
+        "uq_users_active_phone", "users", ["phone"], unique=True, postgresql_where=sa.text("active")
+    )
+    op.create_table(
+        "assignments",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_assignments_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_assignments_user_id")),
+        sa.PrimaryKeyConstraint("site_id", "user_id", name=op.f("pk_assignments")),
+    )
+    op.create_index(op.f("ix_assignments_user_id"), "assignments", ["user_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creation_index", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("controllable", sa.Boolean(), nullable=False),
+        sa.Column("min_set", sa.Double(), nullable=True),
+        sa.Column("max_set", sa.Double(), nullable=True),
+        sa.Column("setpoint_unit", sa.Text(), nullable=True),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("state_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("state_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("interval_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("(min_set IS NULL) = (max_set IS NULL)", name=op.f("ck_devices_paired_limits")),
+        sa.CheckConstraint("min_set <= max_set", name=op.f("ck_devices_ordered_limits")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_devices_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        postgresql_with={"fillfactor": 70},
+    )
+    op.create_index(
+        "uq_devices_code",
+        "devices",
+        ["site_id", "code"],
+        unique=True,
+        postgresql_where=sa.text("archived_at IS NULL"),
+    )
+    op.create_table(
+        "gateway_rejections",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("occurrence_count", sa.BigInteger(), nullable=False),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_gateway_rejections_site_id")),
+        sa.PrimaryKeyConstraint("site_id", "code", "reason", name=op.f("pk_gateway_rejections")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("template_key", sa.Text(), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("link_type", sa.Text(), nullable=True),
+        sa.Column("link_id", sa.Uuid(), nullable=True),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_messages_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_messages_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["user_id", "site_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_messages_user_id_created_at_id"), "messages", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("remaining_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id")),
+        sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "device_state_intervals",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_device_state_intervals_device_id")
+        ),
+        sa.PrimaryKeyConstraint("device_id", "start_at", name=op.f("pk_device_state_intervals")),
+    )
+    op.create_table(
+        "points",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("low", sa.Double(), nullable=True),
+        sa.Column("high", sa.Double(), nullable=True),
+        sa.Column("stale_after_min", sa.Integer(), nullable=True),
+        sa.Column("last_value", sa.Double(), nullable=True),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("in_range_count", sa.Integer(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("low < high", name=op.f("ck_points_ordered_thresholds")),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_points_device_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_points_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points")),
+        sa.UniqueConstraint("series_id", name=op.f("uq_points_series_id")),
+        postgresql_with={"fillfactor": 70},
+    )
+    op.create_index(
+        "uq_points_code",
+        "points",
+        ["site_id", "code"],
+        unique=True,
+        postgresql_where=sa.text("archived_at IS NULL"),
+    )
+    op.create_table(
+        "alarms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("point_id", sa.Uuid(), nullable=True),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("level", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("value", sa.Double(), nullable=True),
+        sa.Column("start_value", sa.Double(), nullable=True),
+        sa.Column("threshold", sa.Double(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("upgraded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ack_by", sa.Uuid(), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("close_note", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'closed') = (closed_at IS NOT NULL)", name=op.f("ck_alarms_closed_has_time")
+        ),
+        sa.ForeignKeyConstraint(["ack_by"], ["users.id"], name=op.f("fk_alarms_ack_by")),
+        sa.ForeignKeyConstraint(["closed_by"], ["users.id"], name=op.f("fk_alarms_closed_by")),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_alarms_device_id")),
+        sa.ForeignKeyConstraint(["point_id"], ["points.id"], name=op.f("fk_alarms_point_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_alarms_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarms")),
+    )
+    op.create_index(
+        "ix_alarms_history",
+        "alarms",
+        ["closed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_alarms_open", "alarms", ["site_id"], unique=False, postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.create_index(
+        "ix_alarms_site_history",
+        "alarms",
+        ["site_id", "closed_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_alarms_start_at"), "alarms", ["start_at"], unique=False)
+    op.create_index(
+        "uq_alarms_open_fault",
+        "alarms",
+        ["device_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL AND kind = 'device_fault'"),
+    )
+    op.create_index(
+        "uq_alarms_open_offline",
+        "alarms",
+        ["site_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL AND kind = 'offline' AND point_id IS NULL"),
+    )
+    op.create_index(
+        "uq_alarms_open_stale",
+        "alarms",
+        ["point_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL AND kind = 'offline'"),
+    )
+    op.create_index(
+        "uq_alarms_open_threshold",
+        "alarms",
+        ["point_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL AND kind IN ('high', 'low')"),
+    )
+    op.execute("INSERT INTO settings DEFAULT VALUES")
