@@ -1,20 +1,19 @@
 """The development entry point: the production app with a fake mail sender and an adjustable clock."""
 
 import asyncio
-import signal
 from contextlib import AsyncExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import typer
-import uvicorn
 from fastapi import FastAPI
-from fastapi.middleware.cors import CORSMiddleware
 
 from dev.config import create_development_config
 from dev.databases import create_database_if_missing, create_temporary_database, get_development_database_url
 from dev.fakes import AdjustableClock, RecordingMailSender
+from dev.http_server import allow_loopback_origins, serve_until_stopped
 from dev.router import create_dev_router
+from dev.seed import seed_database
 from weirline.app import create_app
 from weirline.config import Config
 from weirline.migration import upgrade_database
@@ -27,13 +26,7 @@ def create_development_app(config: Config) -> FastAPI:
     mail_sender = RecordingMailSender()
     app = create_app(config, clock, mail_sender)
     app.include_router(create_dev_router(clock, mail_sender))
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["*"],
-    )
+    allow_loopback_origins(app)
     return app
 
 
@@ -47,16 +40,17 @@ async def run_server(port: int, is_temporary: bool) -> None:
             upload_directory = UPLOAD_DIRECTORY
             await create_database_if_missing(database_url)
             await upgrade_database(database_url)
-        app = create_development_app(create_development_config(database_url, upload_directory))
-        server_config = uvicorn.Config(app, port=port, log_level="warning", timeout_graceful_shutdown=1)
-        # Uvicorn raises its stop signal again on return, which would skip the stack's clean-up.
-        for stop_signal in (signal.SIGINT, signal.SIGTERM):
-            signal.signal(stop_signal, lambda _signal, _frame: None)
-        await uvicorn.Server(server_config).serve()
+        config = create_development_config(database_url, upload_directory)
+        if not is_temporary:
+            await seed_database(config)
+        await serve_until_stopped(create_development_app(config), port)
 
 
 def serve_api(port: int = 8000, temporary: bool = False) -> None:
-    """Serve on loopback. With --temporary, use an empty database that is dropped on exit."""
+    """Serve on loopback, after seeding a database that has no users.
+
+    With --temporary, use an empty database that is dropped on exit.
+    """
     asyncio.run(run_server(port, temporary))
 
 

@@ -1,0 +1,1 @@
+"""Simulates the gateways of the seeded sites through the public gateway API."""
