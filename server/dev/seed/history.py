@@ -1,6 +1,6 @@
 """Replays the signal model and the incidents through ingestion, the offline job and the alarm service."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from datetime import datetime, timedelta
 from itertools import pairwise
 from uuid import UUID
@@ -20,11 +20,12 @@ from weirline.ingestion.reports import Submission
 from weirline.ingestion.service import ingest_submissions
 from weirline.settings.service import get_settings
 
-HISTORY_DURATION = timedelta(days=30)
 # At most the default offlineAfterMin, or every report would end an outage.
 COARSE_INTERVAL = timedelta(minutes=15)
 FINE_INTERVAL = timedelta(minutes=3)
 FINE_DURATION = timedelta(days=1)
+# The default offlineAfterMin plus one report interval.
+MAX_OUTAGE_DETECTION_DELAY = timedelta(minutes=15) + COARSE_INTERVAL
 NORMAL_CONDITION = Condition("normal")
 
 
@@ -33,44 +34,56 @@ async def seed_history(
     clock: AdjustableClock,
     session: AsyncSession,
     sites: dict[str, SeededSite],
+    start_at: datetime,
     now: datetime,
 ) -> None:
     """`clock` is the clock of `context`, and is set to each replayed time."""
     incidents = create_incidents(now, (await get_settings(session)).zone_info)
-    submissions: list[Submission] = []
-    for at, next_at in pairwise(generate_report_times(now)):
+    pending: dict[str, list[Submission]] = {key: [] for key in sites}
+    for at, next_at in pairwise(generate_report_times(start_at, now)):
         active_incidents = [incident for incident in incidents if incident.is_active(at)]
-        submissions += create_submissions(sites, active_incidents, at)
-        # Messages take the time of the ingestion call, so only reports without an incident are batched.
-        if not active_incidents and at < now:
-            continue
-        await ingest_submissions(session, submissions, at)
-        submissions = []
-        clock.set_time(at)
-        await update_offline_alarms(context, session)
-        await session.flush()
+        # A site's later incident overrides its earlier one.
+        conditions = {incident.site_key: incident.compute_condition(at) for incident in active_incidents}
+        for key, site in sites.items():
+            if report := site.definition.compute_report(at, conditions.get(key, NORMAL_CONDITION)):
+                pending[key].append(
+                    Submission(site.id, gateway_key_hash=None, reports=[report], received_at=at)
+                )
+
+        # Messages take the time of the ingestion call, so a site with an incident is ingested at every
+        # report. The others are batched: each update of a row slows the next one in the same transaction.
+        await ingest_pending(session, pending, conditions.keys(), at)
+        if at == now or any(is_outage_starting(incident, at) for incident in active_incidents):
+            await ingest_pending(session, pending, sites.keys(), at)
+            clock.set_time(at)
+            await update_offline_alarms(context, session)
+            await session.flush()
         for incident in active_incidents:
             await apply_operator_actions(session, sites[incident.site_key], incident, at, next_at)
 
 
-def generate_report_times(now: datetime) -> Iterator[datetime]:
+def generate_report_times(start_at: datetime, now: datetime) -> Iterator[datetime]:
     """Yield the report times up to `now`, and one more that ends the last interval."""
-    at = now - HISTORY_DURATION
+    at = start_at
     while at <= now + FINE_INTERVAL:
         yield at
         at += FINE_INTERVAL if at >= now - FINE_DURATION else COARSE_INTERVAL
 
 
-def create_submissions(
-    sites: dict[str, SeededSite], active_incidents: list[Incident], at: datetime
-) -> list[Submission]:
-    # A site's later incident overrides its earlier one.
-    conditions = {incident.site_key: incident.compute_condition(at) for incident in active_incidents}
-    return [
-        Submission(site.id, gateway_key_hash=None, reports=[report], received_at=at)
-        for key, site in sites.items()
-        if (report := site.definition.compute_report(at, conditions.get(key, NORMAL_CONDITION)))
-    ]
+def is_outage_starting(incident: Incident, at: datetime) -> bool:
+    return incident.scenario == "silent" and at - incident.start_at < MAX_OUTAGE_DETECTION_DELAY
+
+
+async def ingest_pending(
+    session: AsyncSession, pending: dict[str, list[Submission]], site_keys: Iterable[str], now: datetime
+) -> None:
+    """Ingest the submissions of `site_keys`, and remove them from `pending`."""
+    submissions = []
+    for key in site_keys:
+        submissions += pending[key]
+        pending[key] = []
+    if submissions:
+        await ingest_submissions(session, submissions, now)
 
 
 async def apply_operator_actions(

@@ -11,7 +11,7 @@ from weirline.sites.models import Site
 
 
 async def test_seed_ends_with_four_open_alarms(context):
-    await seed_database(context.config)
+    await seed_database(context.config, history_day_count=1)
 
     async with context.session_factory() as session:
         open_alarms = await session.execute(
