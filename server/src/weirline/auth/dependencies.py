@@ -1,10 +1,11 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from weirline.auth.models import AuthSession
-from weirline.auth.sessions import authenticate_token
+from weirline.auth.sessions import authenticate_token, record_session_use
 from weirline.dependencies import Context, Now, Session
 from weirline.errors import FORBIDDEN, UNAUTHENTICATED, ApiError
 from weirline.localization import Language, parse_accept_language
@@ -18,13 +19,17 @@ async def authenticate_request(
     context: Context,
     session: Session,
     now: Now,
-) -> tuple[AuthSession, User]:
+) -> AsyncIterator[tuple[AuthSession, User]]:
     if credentials is None:
         raise ApiError(UNAUTHENTICATED)
-    return await authenticate_token(session, context.config.secret_key, credentials.credentials, now)
+    secret_key = context.config.secret_key
+    auth_session, user = await authenticate_token(session, secret_key, credentials.credentials, now)
+    yield auth_session, user
+    # The session row is locked last: deactivation deletes it while holding the lock on the user.
+    await record_session_use(session, auth_session, now)
 
 
-Authentication = Annotated[tuple[AuthSession, User], Depends(authenticate_request)]
+Authentication = Annotated[tuple[AuthSession, User], Depends(authenticate_request, scope="function")]
 
 
 async def get_current_user(authentication: Authentication) -> User:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.auth.models import AuthSession
@@ -48,13 +48,20 @@ async def authenticate_token(
     if row is None:
         raise ApiError(UNAUTHENTICATED)
     auth_session, user = row
-    if now - auth_session.last_used_at > LAST_USED_RESOLUTION:
-        auth_session.last_used_at = now
     return auth_session, user
 
 
+async def record_session_use(session: AsyncSession, auth_session: AuthSession, now: datetime) -> None:
+    """Update last_used_at, unless another transaction is updating or deleting the row."""
+    if now - auth_session.last_used_at > LAST_USED_RESOLUTION:
+        unlocked_id = select(AuthSession.id).filter_by(id=auth_session.id).with_for_update(skip_locked=True)
+        await session.execute(
+            update(AuthSession).where(AuthSession.id.in_(unlocked_id)).values(last_used_at=now)
+        )
+
+
 async def revoke_session(session: AsyncSession, auth_session: AuthSession) -> None:
-    await session.delete(auth_session)
+    await session.execute(delete(AuthSession).filter_by(id=auth_session.id))
     publish_change(session, "access", [auth_session.user_id])
 
 

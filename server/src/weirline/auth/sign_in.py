@@ -3,9 +3,11 @@
 import hmac
 import secrets
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import or_, select
+from sqlalchemy import or_, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.auth.identifiers import is_email
@@ -73,14 +75,16 @@ async def store_new_code(
     session: AsyncSession, secret_key: SecretStr, identifier: str, user: User | None, now: datetime
 ) -> str:
     code = f"{secrets.randbelow(1_000_000):06d}"
-    await session.merge(
-        SignInCode(
-            identifier=identifier,
-            user_id=user.id if user else None,
-            code_hash=hash_code(secret_key, identifier, code),
-            issued_at=now,
-            remaining_attempt_count=MAX_ATTEMPTS_PER_CODE,
-        )
+    values = {
+        "user_id": user.id if user else None,
+        "code_hash": hash_code(secret_key, identifier, code),
+        "issued_at": now,
+        "remaining_attempt_count": MAX_ATTEMPTS_PER_CODE,
+    }
+    await session.execute(
+        insert(SignInCode)
+        .values(identifier=identifier, **values)
+        .on_conflict_do_update(index_elements=[SignInCode.identifier], set_=values)
     )
     return code
 
@@ -122,6 +126,10 @@ async def issue_recovery_code(
     await reset_rate_limit(session, CODE_REQUEST_LIMIT, identifier)
     await reset_rate_limit(session, WRONG_CODE_LIMIT, identifier)
     return await store_new_code(session, secret_key, identifier, user, now)
+
+
+async def revoke_user_codes(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(update(SignInCode).filter_by(user_id=user_id).values(remaining_attempt_count=0))
 
 
 async def redeem_code(

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.auth.sessions import revoke_user_sessions
+from weirline.auth.sign_in import revoke_user_codes
 from weirline.database import translate_constraint_errors
 from weirline.errors import ApiError, ErrorType
 from weirline.pagination import Page, PageRequest, fetch_page
@@ -73,20 +74,25 @@ async def create_user(session: AsyncSession, fields: UserCreate) -> User:
 
 
 async def update_user(session: AsyncSession, user_id: UUID, patch: UserUpdate) -> User:
-    # The row locks stop two admins from demoting each other at the same time.
-    admin_ids = await session.scalars(
-        select(User.id)
-        .where(User.active, User.role == "admin")
+    # Locking the admins stops two of them from demoting each other at the same time. The target is
+    # locked by the same statement, because every transaction must lock users in ID order.
+    locked_users = await session.scalars(
+        select(User)
+        .where((User.active & (User.role == "admin")) | (User.id == user_id))
         .order_by(User.id)
         .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
     )
-    is_last_admin = admin_ids.all() == [user_id]
+    is_last_admin = [user.id for user in locked_users if user.active and user.role == "admin"] == [user_id]
     user = await get_user(session, user_id)
     changes = apply_patch(user, patch, UserCreate)
     if is_last_admin and not (user.active and user.role == "admin"):
         raise ApiError(LAST_ADMIN)
     with translate_constraint_errors(ERROR_BY_CONSTRAINT):
         await session.flush()
+    if changes.get("role") == "admin":
+        # Support may have seen an operator's code, which must not give access as an admin.
+        await revoke_user_codes(session, user.id)
     if changes.get("active") is False:
         await revoke_access(session, user)
     publish_change(session, "access", [user.id])
