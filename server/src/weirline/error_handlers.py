@@ -8,6 +8,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from weirline.database import DATABASE_ERRORS, is_database_unavailable
 from weirline.errors import (
@@ -90,12 +91,17 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
         language = get_request_language(request)
         fields = {
-            format_field_path(entry["loc"]): describe_validation_error(entry, language)
+            format_field_path(entry): describe_validation_error(entry, language)
             for entry in error.errors()[:50]
         }
         message = next(iter(fields.values())) if len(fields) == 1 else VALIDATION_FAILED.render(language)
         body = ErrorResponse(code=VALIDATION_FAILED.code, message=message, fields=fields)
         return JSONResponse(body.model_dump(), VALIDATION_FAILED.status_code)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_client_disconnect(request: Request, error: ClientDisconnect) -> JSONResponse:
+        """An interrupted upload is routine on a mobile link, so it is not logged as a failure."""
+        return build_error_response(request, ApiError(BAD_REQUEST))
 
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         if not is_database_unavailable(error):
@@ -111,7 +117,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(request, ApiError(INTERNAL_ERROR))
 
 
-def format_field_path(location: tuple[str | int, ...]) -> str:
-    """Join `location` without its source prefix ("body", "query"). Lone surrogates become "?"."""
+def format_field_path(error: Mapping[str, Any]) -> str:
+    """Join the location of `error` without its prefix ("body", "query"). Lone surrogates become "?"."""
+    # The location of a syntax error ends in a character offset, which names no field.
+    location = error["loc"][:1] if error["type"] == "json_invalid" else error["loc"]
     path = ".".join(str(segment) for segment in location[1:]) or str(location[0])
     return path.encode(errors="replace").decode()

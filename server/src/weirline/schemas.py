@@ -5,8 +5,17 @@ from datetime import UTC, datetime
 from typing import Annotated, Any
 
 from fastapi.exceptions import RequestValidationError
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, ValidationError
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationError,
+)
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticKnownError
 
 from weirline.errors import InvalidValueError
 from weirline.localization import LocalizedText
@@ -36,7 +45,7 @@ def reject_nul(text: str) -> str:
 
 
 def reject_line_breaks(text: str) -> str:
-    if len(text.splitlines()) > 1:
+    if "".join(text.splitlines()) != text:
         raise InvalidValueError(CONTAINS_LINE_BREAK)
     return text
 
@@ -46,24 +55,37 @@ def normalize_code(code: str) -> str:
     return unicodedata.normalize("NFKC", code).strip()
 
 
+def normalize_if_string(value: object) -> object:
+    return normalize_code(value) if isinstance(value, str) else value
+
+
+def reject_boolean(value: object) -> object:
+    """Pydantic would otherwise read `true` as 1 and `false` as 0."""
+    if isinstance(value, bool):
+        raise PydanticKnownError("float_type")
+    return value
+
+
 def convert_to_utc(time: datetime) -> datetime:
     if not 2000 <= time.year < 2200:
         raise InvalidValueError(YEAR_OUT_OF_RANGE)
     return time.astimezone(UTC)
 
 
+NotBoolean = BeforeValidator(reject_boolean)
 WithoutNul = AfterValidator(reject_nul)
 SingleLine = AfterValidator(reject_line_breaks)
 
 Name = Annotated[str, Field(min_length=1, max_length=100), WithoutNul, SingleLine]
 Note = Annotated[str, Field(max_length=2000), WithoutNul]
 Unit = Annotated[str, Field(max_length=20), WithoutNul, SingleLine]
+# Normalization can change the length, so it runs before the length check.
 Code = Annotated[
-    str, Field(min_length=1, max_length=64), WithoutNul, SingleLine, AfterValidator(normalize_code)
+    str, Field(min_length=1, max_length=64), BeforeValidator(normalize_if_string), WithoutNul, SingleLine
 ]
-Number = Annotated[float, Field(ge=-MAX_MAGNITUDE, le=MAX_MAGNITUDE, allow_inf_nan=False)]
-Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
-Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
+Number = Annotated[float, Field(ge=-MAX_MAGNITUDE, le=MAX_MAGNITUDE, allow_inf_nan=False), NotBoolean]
+Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False), NotBoolean]
+Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False), NotBoolean]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 
 

@@ -21,7 +21,13 @@ async def delete_old_rejections(context: AppContext, session: AsyncSession) -> N
         ranked.c.rank > MAX_REJECTIONS_PER_SITE
     )
     is_expired = GatewayRejection.last_at < context.clock.get_time() - REJECTION_RETENTION
-    await session.execute(delete(GatewayRejection).where(is_expired | tuple_(*key_columns).in_(surplus)))
+    # The writer locks these rows in another order, so waiting for one could deadlock with it.
+    unlocked_keys = (
+        select(*key_columns)
+        .where(is_expired | tuple_(*key_columns).in_(surplus))
+        .with_for_update(skip_locked=True)
+    )
+    await session.execute(delete(GatewayRejection).where(tuple_(*key_columns).in_(unlocked_keys)))
 
 
 REJECTION_CLEANUP_JOB = Job(delete_old_rejections, interval_s=600)

@@ -20,6 +20,8 @@ MIN_EPOCH_MILLISECONDS = 1e11
 REPORT_FIELDS = frozenset({"at", "readings", "deviceStates"})
 DEVICE_STATES: dict[str, DeviceState] = {state: state for state in get_args(DeviceState)}
 DECIMAL_NUMBER = re.compile(r"[+-]?(\d+(\.\d*)?|\.\d+)([eE][+-]?\d+)?", re.ASCII)
+# NFKC is too broad for numbers: it turns "10³" into "103".
+FULL_WIDTH_TO_ASCII = {code_point + 0xFEE0: code_point for code_point in range(ord("!"), ord("~") + 1)}
 DATE_AND_TIME = re.compile(r"\d{4}-\d\d-\d\d[T ]\d\d:\d\d", re.ASCII)
 
 INVALID_JSON = ErrorType(
@@ -117,7 +119,7 @@ def add_device_state(report: Report, code: str, raw_state: object) -> None:
 def parse_number(raw_value: object) -> float | None:
     """Return the finite number in a float or a decimal string, or None."""
     if isinstance(raw_value, str):
-        text = normalize_code(raw_value)
+        text = raw_value.translate(FULL_WIDTH_TO_ASCII).strip()
         raw_value = float(text) if DECIMAL_NUMBER.fullmatch(text) else None
     return raw_value if isinstance(raw_value, float) and math.isfinite(raw_value) else None
 

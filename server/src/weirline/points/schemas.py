@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from weirline.schemas import ApiModel, Code, Name, Number, Unit
+from weirline.schemas import ApiModel, Code, Name, NotBoolean, Number, Unit
 
-StaleAfterMinutes = Annotated[int, Field(ge=1, le=7 * 1440)]
+StaleAfterMinutes = Annotated[int, Field(ge=1, le=7 * 1440), NotBoolean]
 
 
 class PointCreate(ApiModel):

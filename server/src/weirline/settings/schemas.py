@@ -2,12 +2,12 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, BeforeValidator, Field
 
 from weirline.auth.identifiers import normalize_email
 from weirline.errors import InvalidValueError
 from weirline.localization import LocalizedText
-from weirline.schemas import ApiModel, SingleLine, WithoutNul, normalize_code
+from weirline.schemas import ApiModel, NotBoolean, SingleLine, WithoutNul, normalize_if_string
 
 UNKNOWN_TIME_ZONE = LocalizedText(
     en="Enter a time zone such as Asia/Shanghai.", zh="请输入时区名称，例如 Asia/Shanghai。"
@@ -31,10 +31,12 @@ def normalize_optional_email(email: str) -> str:
     return email and normalize_email(email)
 
 
-Minutes = Annotated[int, Field(ge=1, le=1440)]
+Minutes = Annotated[int, Field(ge=1, le=1440), NotBoolean]
 CommandTimeout = Annotated[int, Field(ge=5, le=600)]
 TimeZone = Annotated[str, Field(max_length=64), AfterValidator(normalize_time_zone)]
-SupportPhone = Annotated[str, Field(max_length=40), WithoutNul, SingleLine, AfterValidator(normalize_code)]
+SupportPhone = Annotated[
+    str, Field(max_length=40), BeforeValidator(normalize_if_string), WithoutNul, SingleLine
+]
 SupportEmail = Annotated[str, Field(max_length=254), AfterValidator(normalize_optional_email)]
 
 
