@@ -1,10 +1,18 @@
+from email.utils import parseaddr
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Port = Annotated[int, Field(ge=1, le=65535)]
+
+
+def check_sender_address(sender: str) -> str:
+    local_part, _, domain = parseaddr(sender)[1].partition("@")
+    if not local_part or not domain:
+        raise ValueError("expected an e-mail address, optionally as Name <address>")
+    return sender
 
 
 class DatabaseConfig(BaseSettings):
@@ -33,4 +41,4 @@ class SmtpConfig(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    mail_from: str
+    mail_from: Annotated[str, AfterValidator(check_sender_address)]

@@ -44,9 +44,13 @@ class Base(DeclarativeBase):
 
 async def connect_database(database_url: str, **server_settings: str) -> "asyncpg.Connection[asyncpg.Record]":
     """Open one connection. asyncpg parses `database_url`, so libpq options such as sslmode apply."""
-    return await asyncpg.connect(
-        database_url, timeout=CONNECT_TIMEOUT_S, server_settings={"jit": "off", **server_settings}
-    )
+    try:
+        return await asyncpg.connect(
+            database_url, timeout=CONNECT_TIMEOUT_S, server_settings={"jit": "off", **server_settings}
+        )
+    except (ValueError, OverflowError) as error:
+        # The original message can quote part of the password.
+        raise asyncpg.InterfaceError("the URL is malformed; percent-encode special characters") from error
 
 
 def create_engine(
