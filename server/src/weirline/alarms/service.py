@@ -55,7 +55,10 @@ async def acknowledge_alarm(session: AsyncSession, user: User, alarm_id: UUID, n
     alarm = await lock_open_alarm(session, user, alarm_id)
     if alarm.status == "acknowledged":
         raise ApiError(ALREADY_ACKNOWLEDGED, name=alarm.ack_by_name)
-    await update_open_alarms(session, Alarm.id == alarm_id, status="acknowledged", ack_by=user.id, ack_at=now)
+    ack_at = max(now, alarm.start_at)
+    await update_open_alarms(
+        session, Alarm.id == alarm_id, status="acknowledged", ack_by=user.id, ack_at=ack_at
+    )
 
 
 async def close_alarm(session: AsyncSession, user: User, alarm_id: UUID, note: str, now: datetime) -> None:
