@@ -16,8 +16,16 @@ CONNECT_TIMEOUT_S = 5
 POOL_TIMEOUT_S = 10
 
 DATABASE_ERRORS = (OSError, exc.DBAPIError, exc.TimeoutError, asyncpg.PostgresError, asyncpg.InterfaceError)
-# Connection exception, transaction rollback, insufficient resources, operator intervention, system error.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57", "58")
+OUTAGE_SQLSTATE_PREFIXES = (
+    "08",  # Connection exception
+    "25006",  # Read-only transaction, as on a standby
+    "28",  # Invalid authorization
+    "3D",  # Database does not exist, as during a restore
+    "40",  # Transaction rollback
+    "53",  # Insufficient resources
+    "57",  # Operator intervention
+    "58",  # System error
+)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
@@ -75,8 +83,8 @@ def is_database_unavailable(error: Exception) -> bool:
     """Return whether `error` is an outage or overload, as opposed to a defect in one statement."""
     if isinstance(error, exc.DBAPIError):
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
-    # Errors raised while connecting are not wrapped by SQLAlchemy.
+        return error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
+    # SQLAlchemy does not wrap socket errors or pool timeouts in DBAPIError.
     return isinstance(error, DATABASE_ERRORS)
 
 
