@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module:react-native-dotenv', { allowlist: ['SERVER_URL'], quiet: true }],
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,20 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getData } from '../api/client';
+import type { Schemas } from '../api/types';
+import { useServices, useSession } from '../ServicesContext';
+
+export const settingsKeys = {
+  all: ['settings'] as const,
+  support: (serverUrl: string) => ['settings', 'support', serverUrl] as const,
+};
+
+export function useSupportContacts(): UseQueryResult<Schemas['SupportResponse']> {
+  const { api } = useServices();
+  const serverUrl = useSession(state => state.serverUrl);
+  return useQuery({
+    queryKey: settingsKeys.support(serverUrl),
+    queryFn: () => getData(api.GET('/support')),
+    enabled: serverUrl !== '',
+  });
+}

@@ -1,0 +1,64 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AppConfig, PlatformAdapters, Unsubscribe } from '../domain/platform';
+import { type ApiClient, createApiClient } from './api/client';
+import type { Language } from './api/types';
+import { startConnectionMonitor } from './connectionMonitor';
+import { createQueryClient } from './queryClient';
+import { createServerClock, type ServerClock } from './serverClock';
+import { type ConnectionStore, createConnectionStore } from './stores/connectionStore';
+import { createSessionStore, type SessionStore } from './stores/sessionStore';
+
+/** The long-lived objects of the app. None of them needs a mounted screen. */
+export interface Services {
+  adapters: PlatformAdapters;
+  api: ApiClient;
+  config: AppConfig;
+  connectionStore: ConnectionStore;
+  queryClient: QueryClient;
+  serverClock: ServerClock;
+  sessionStore: SessionStore;
+}
+
+export function createServices(
+  adapters: PlatformAdapters,
+  config: AppConfig,
+  getLanguage: () => Language,
+): Services {
+  const connectionStore = createConnectionStore();
+  const queryClient = createQueryClient();
+  const serverClock = createServerClock();
+  const sessionStore = createSessionStore(adapters, config.defaultServerUrl);
+  const api = createApiClient({
+    fetch: adapters.fetch,
+    connectionStore,
+    getLanguage,
+    serverClock,
+    sessionStore,
+  });
+  return {
+    adapters,
+    api,
+    config,
+    connectionStore,
+    queryClient,
+    serverClock,
+    sessionStore,
+  };
+}
+
+function clearCacheOnSessionEnd({ sessionStore, queryClient }: Services): Unsubscribe {
+  return sessionStore.subscribe((state, previousState) => {
+    if (previousState.token && !state.token) {
+      queryClient.clear();
+    }
+  });
+}
+
+/** Restores the stored state and starts the background work. Resolves to a function that stops it. */
+export async function startServices(services: Services): Promise<Unsubscribe> {
+  // An unreadable keychain leaves the user signed out instead of blocking start-up.
+  await services.sessionStore.getState().restoreSession().catch(console.error);
+  const stopFunctions = [clearCacheOnSessionEnd(services), startConnectionMonitor(services)];
+  return () => stopFunctions.forEach(stop => stop());
+}

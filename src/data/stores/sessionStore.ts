@@ -1,0 +1,71 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { PlatformAdapters } from '../../domain/platform';
+import type { User } from '../api/types';
+
+export type SessionEndReason = 'signedOut' | 'expired';
+
+export interface SessionState {
+  serverUrl: string;
+  token: string | null;
+  user: User | null;
+  endReason: SessionEndReason | null;
+  restoreSession(): Promise<void>;
+  startSession(token: string, user: User): Promise<void>;
+  endSession(reason: SessionEndReason): Promise<void>;
+  setUser(user: User): Promise<void>;
+  setServerUrl(serverUrl: string): Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+const SERVER_URL_KEY = 'serverUrl';
+const USER_KEY = 'user';
+
+export function createSessionStore(
+  { tokenStorage, keyValueStorage }: PlatformAdapters,
+  defaultServerUrl: string,
+): SessionStore {
+  return createStore<SessionState>((set, get) => ({
+    serverUrl: defaultServerUrl,
+    token: null,
+    user: null,
+    endReason: null,
+
+    async restoreSession() {
+      set({ serverUrl: (await keyValueStorage.getItem(SERVER_URL_KEY)) ?? defaultServerUrl });
+      // The iOS keychain outlives an uninstall, so a token counts only beside its user record.
+      const userJson = await keyValueStorage.getItem(USER_KEY);
+      const token = userJson && (await tokenStorage.getToken());
+      if (userJson && token) {
+        set({ token, user: JSON.parse(userJson) });
+      }
+    },
+
+    async startSession(token, user) {
+      await tokenStorage.setToken(token);
+      // Stored with the token, so that a later build's default server never receives it.
+      await keyValueStorage.setItem(SERVER_URL_KEY, get().serverUrl);
+      await keyValueStorage.setItem(USER_KEY, JSON.stringify(user));
+      set({ token, user, endReason: null });
+    },
+
+    async endSession(endReason) {
+      set({ token: null, user: null, endReason });
+      await keyValueStorage.removeItem(USER_KEY);
+      await tokenStorage.removeToken();
+    },
+
+    async setUser(user) {
+      if (get().user?.id === user.id) {
+        set({ user });
+        await keyValueStorage.setItem(USER_KEY, JSON.stringify(user));
+      }
+    },
+
+    async setServerUrl(serverUrl) {
+      await keyValueStorage.setItem(SERVER_URL_KEY, serverUrl);
+      set({ serverUrl });
+    },
+  }));
+}

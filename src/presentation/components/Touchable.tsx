@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Pressable with the button role and the app's pressed feedback. */
+export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+  return <Pressable role="button" {...props} style={({ pressed }) => [style, pressed && styles.pressed]} />;
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,59 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigatorScreenParams,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useMemo } from 'react';
+
+import { UserContext, useSession } from '../../data/ServicesContext';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { useTheme } from '../theme/ThemeContext';
+import { brand, type Theme } from '../theme/tokens';
+import { MainTabs, type TabRoutes } from './MainTabs';
+
+export type RootRoutes = {
+  SignIn: undefined;
+  Main: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+function createNavigationTheme(theme: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: theme.isDark,
+    colors: {
+      background: theme.page,
+      border: theme.border,
+      card: theme.card,
+      notification: brand.badge,
+      primary: theme.tones.primary.text,
+      text: theme.text1,
+    },
+  };
+}
+
+export function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const user = useSession(state => state.user);
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
+        {user ? (
+          <Stack.Screen name="Main">
+            {() => (
+              <UserContext value={user}>
+                <MainTabs />
+              </UserContext>
+            )}
+          </Stack.Screen>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,66 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { InMemoryServer } from '../../../../dev/inMemoryServer/InMemoryServer';
+import { buildAlarm } from '../../../../dev/inMemoryServer/records';
+import { Refusal } from '../../../../dev/inMemoryServer/refusals';
+import { openTab, pressButton, renderApp, user } from '../../../../dev/testing/renderApp';
+
+async function openAlarms(alarmFields = {}) {
+  const server = new InMemoryServer({ alarms: [buildAlarm(alarmFields)] });
+  const app = await renderApp(server);
+  await openTab('Alarms');
+  return { server, ...app };
+}
+
+test('acknowledging an alarm names the user', async () => {
+  await openAlarms();
+
+  await pressButton('Acknowledge');
+
+  expect(await screen.findByText('Acknowledged by you')).toBeOnTheScreen();
+});
+
+test('a refused acknowledgment shows who was first', async () => {
+  const { server } = await openAlarms();
+  const message = 'Wang Fang has already acknowledged this alarm.';
+  server.failOnce(
+    'post',
+    '/alarms/{alarm_id}/acknowledge',
+    new Refusal(409, 'already_acknowledged', message),
+  );
+
+  await pressButton('Acknowledge');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a close note is counted in code points after trimming', async () => {
+  await openAlarms({ status: 'acknowledged' });
+  await pressButton('Close with note');
+
+  await user.paste(await screen.findByLabelText('What did you find and do?'), '  👍👍👍  ');
+  await pressButton('Close alarm');
+
+  expect(await screen.findByText(/Write at least 5 characters/)).toBeOnTheScreen();
+});
+
+test('a failed close keeps the note', async () => {
+  const { server } = await openAlarms({ status: 'acknowledged' });
+  server.failOnce('post', '/alarms/{alarm_id}/close', new TypeError('Network request failed'));
+  await pressButton('Close with note');
+
+  await user.paste(await screen.findByLabelText('What did you find and do?'), 'Cleared the screen');
+  await pressButton('Close alarm');
+
+  await screen.findByText(/cannot be reached/);
+  expect(screen.getByLabelText('What did you find and do?')).toHaveDisplayValue('Cleared the screen');
+});
+
+test('Acknowledge is disabled while the phone is offline', async () => {
+  const { controls } = await openAlarms();
+  await screen.findByRole('button', { name: 'Acknowledge' });
+
+  act(() => controls.network.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeDisabled();
+});

@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useSupportContacts } from '../../../data/queries/settings';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { callPhoneNumber, composeMail } from '../../contactLinks';
+import { updatePreferences, usePreferences } from '../../stores/preferencesStore';
+import { ServerSheet } from './ServerSheet';
+
+export function SignInFooter(): ReactNode {
+  const { t } = useTranslation();
+  const otherLanguage = usePreferences(state => (state.language === 'zh' ? 'en' : 'zh'));
+  const { supportPhone, supportEmail } = useSupportContacts().data ?? {};
+  const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
+  // Shown as selectable text when the phone has no app that can open it.
+  const [unopenedContact, setUnopenedContact] = useState<string>();
+  return (
+    <Column align="center" justify="flex-end" style={styles.footer}>
+      <Row wrap justify="center">
+        {supportPhone ? (
+          <Button
+            variant="text"
+            icon="call"
+            label={t('signIn.callSupport')}
+            onPress={() => callPhoneNumber(supportPhone).catch(() => setUnopenedContact(supportPhone))}
+          />
+        ) : null}
+        {supportEmail ? (
+          <Button
+            variant="text"
+            icon="mail-outline"
+            label={t('signIn.mailSupport')}
+            onPress={() => composeMail(supportEmail).catch(() => setUnopenedContact(supportEmail))}
+          />
+        ) : null}
+      </Row>
+      {unopenedContact && <Text selectable>{unopenedContact}</Text>}
+      <Row wrap justify="center">
+        <Button
+          variant="text"
+          icon="translate"
+          label={t(`common.languages.${otherLanguage}`)}
+          onPress={() => updatePreferences({ language: otherLanguage })}
+        />
+        <Button
+          variant="text"
+          icon="dns"
+          label={t('signIn.server')}
+          onPress={() => setIsServerSheetOpen(true)}
+        />
+      </Row>
+      {isServerSheetOpen && <ServerSheet onClose={() => setIsServerSheetOpen(false)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 2 },
+});

@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Site } from '../../../data/api/types';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { formatTime } from '../../i18n/timeFormat';
+import { useStackNavigation } from '../../navigation/types';
+import { spacing } from '../../theme/tokens';
+import { SiteStatusPill } from './SiteStatusPill';
+
+export function describeOpenAlarms(
+  t: TFunction,
+  { openAlarmCount: count, criticalAlarmCount: criticalCount }: Site,
+): string {
+  if (criticalCount === 0) {
+    return t('sites.detail.openAlarms', { count });
+  }
+  return criticalCount === count
+    ? t('sites.detail.criticalAlarms', { count })
+    : t('sites.detail.mixedAlarms', { count, criticalCount });
+}
+
+export function SiteStatusCard({ site }: { site: Site }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const now = useNow();
+  return (
+    <Card>
+      <Column gap={spacing.sm}>
+        <Row>
+          <Column fill>
+            <Text weight="500">{site.addressText || t(`sites.types.${site.type}`)}</Text>
+            <Text size="small" color="text2">
+              {site.lastReportAt
+                ? t('sites.detail.reported', { time: formatTime(t, site.lastReportAt, now) })
+                : t('sites.neverReported')}
+            </Text>
+          </Column>
+          <SiteStatusPill status={site.status} />
+        </Row>
+        {site.openAlarmCount > 0 && (
+          <Notice
+            tone={site.criticalAlarmCount > 0 ? 'danger' : 'warning'}
+            message={describeOpenAlarms(t, site)}
+            onPress={() => navigation.push('Alarms', { siteId: site.id })}
+          />
+        )}
+        {site.status === 'offline' && site.lastReportAt && (
+          <Notice tone="neutral" icon="sensors-off" message={t('sites.detail.readOnly')} />
+        )}
+      </Column>
+    </Card>
+  );
+}
