@@ -4,13 +4,16 @@ import re
 from datetime import timedelta
 
 from fastapi import APIRouter
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from dev.databases import delete_all_records
 from dev.fakes import AdjustableClock, RecordingMailSender
-from weirline.auth.schemas import VerifyResponse
+from weirline.auth.schemas import CodeRequest, VerifyResponse
 from weirline.auth.sessions import create_token
+from weirline.auth.sign_in import find_active_user
 from weirline.dependencies import Context, Now, Session
+from weirline.errors import NOT_FOUND, ApiError
+from weirline.features import JOBS
 from weirline.mail import Mail
 from weirline.schemas import ApiModel
 from weirline.users.models import Role, User
@@ -38,6 +41,11 @@ def find_latest_code(mails: list[Mail], user: User) -> str | None:
         if (is_direct or is_relayed) and (match := SIGN_IN_CODE.search(mail.body)):
             return match[1] or match[2]
     return None
+
+
+async def sign_in_user(context: Context, session: Session, user: User, now: Now) -> VerifyResponse:
+    token = await create_token(session, context.config.secret_key, user, now)
+    return VerifyResponse(token=token, user=UserResponse.model_validate(user))
 
 
 def create_dev_router(clock: AdjustableClock, mail_sender: RecordingMailSender) -> APIRouter:
@@ -68,12 +76,22 @@ def create_dev_router(clock: AdjustableClock, mail_sender: RecordingMailSender) 
     async def create_signed_in_user(
         context: Context, session: Session, now: Now, body: UserCreate
     ) -> VerifyResponse:
-        user = await create_user(session, body)
-        token = await create_token(session, context.config.secret_key, user, now)
-        return VerifyResponse(token=token, user=UserResponse.model_validate(user))
+        return await sign_in_user(context, session, await create_user(session, body), now)
+
+    @router.post("/sessions", status_code=201)
+    async def create_session(
+        context: Context, session: Session, now: Now, body: CodeRequest
+    ) -> VerifyResponse:
+        user = await find_active_user(session, body.identifier)
+        if user is None:
+            raise ApiError(NOT_FOUND)
+        return await sign_in_user(context, session, user, now)
 
     @router.post("/reset", status_code=204)
     async def reset_state(session: Session) -> None:
+        # Holding every job's lock keeps the jobs from writing during the deletion.
+        for job in JOBS:
+            await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(job.name))))
         await delete_all_records(session)
         clock.reset_time()
         mail_sender.mails.clear()

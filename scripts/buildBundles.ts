@@ -1,0 +1,33 @@
+/** Builds the Android and iOS release bundles, and fails if either holds a file from dev/. */
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { PROJECT_DIRECTORY } from './prerequisites';
+
+const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'build', 'bundles');
+
+function buildBundle(platform: string): void {
+  const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.bundle`);
+  const sourceMapPath = `${bundlePath}.map`;
+  execFileSync(
+    'react-native',
+    [
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${sourceMapPath}`,
+    ],
+    { cwd: PROJECT_DIRECTORY, stdio: 'inherit' },
+  );
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const devSources = sources.filter(source => source.startsWith(join(PROJECT_DIRECTORY, 'dev')));
+  if (devSources.length > 0) {
+    throw new Error(`The ${platform} release bundle includes ${devSources.join(', ')}`);
+  }
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+['android', 'ios'].forEach(buildBundle);
