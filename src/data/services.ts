@@ -8,9 +8,10 @@ import { createQueryClient } from './queryClient';
 import { createServerClock, type ServerClock } from './serverClock';
 import { type ConnectionStore, createConnectionStore } from './stores/connectionStore';
 import { createSessionStore, type SessionStore } from './stores/sessionStore';
+import { createTrackRecorder, type TrackRecorder } from './tracks/trackRecorder';
+import { createUploadQueue, type UploadQueue } from './uploads/uploadQueue';
 
-/** The long-lived objects of the app. None of them needs a mounted screen. */
-export interface Services {
+export interface CoreServices {
   adapters: PlatformAdapters;
   api: ApiClient;
   config: AppConfig;
@@ -18,6 +19,12 @@ export interface Services {
   queryClient: QueryClient;
   serverClock: ServerClock;
   sessionStore: SessionStore;
+}
+
+/** The long-lived objects of the app. None of them needs a mounted screen. */
+export interface Services extends CoreServices {
+  trackRecorder: TrackRecorder;
+  uploadQueue: UploadQueue;
 }
 
 export function createServices(
@@ -36,15 +43,9 @@ export function createServices(
     serverClock,
     sessionStore,
   });
-  return {
-    adapters,
-    api,
-    config,
-    connectionStore,
-    queryClient,
-    serverClock,
-    sessionStore,
-  };
+  const core = { adapters, api, config, connectionStore, queryClient, serverClock, sessionStore };
+  const uploadQueue = createUploadQueue(core);
+  return { ...core, uploadQueue, trackRecorder: createTrackRecorder(core, uploadQueue) };
 }
 
 function clearCacheOnSessionEnd({ sessionStore, queryClient }: Services): Unsubscribe {
@@ -59,6 +60,11 @@ function clearCacheOnSessionEnd({ sessionStore, queryClient }: Services): Unsubs
 export async function startServices(services: Services): Promise<Unsubscribe> {
   // An unreadable keychain leaves the user signed out instead of blocking start-up.
   await services.sessionStore.getState().restoreSession().catch(console.error);
-  const stopFunctions = [clearCacheOnSessionEnd(services), startConnectionMonitor(services)];
+  const stopFunctions = [
+    clearCacheOnSessionEnd(services),
+    startConnectionMonitor(services),
+    await services.uploadQueue.start(),
+    await services.trackRecorder.start(),
+  ];
   return () => stopFunctions.forEach(stop => stop());
 }

@@ -1,5 +1,9 @@
 /** The native capabilities that an entry point hands to the app. */
 
+import type { FileAdapters } from './adapters/files';
+import type { LocationAdapters } from './adapters/location';
+import type { NotificationAdapters } from './adapters/notifications';
+
 export type Unsubscribe = () => void;
 
 export interface TokenStorage {
@@ -26,7 +30,7 @@ export interface DeviceInfo {
   getLanguageTag(): string;
 }
 
-export interface PlatformAdapters {
+export interface PlatformAdapters extends FileAdapters, LocationAdapters, NotificationAdapters {
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   fetch(request: Request, init: { signal: AbortSignal }): Promise<Response>;

@@ -6,9 +6,15 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { PlatformAdapters } from '../domain/platform';
 import { connectivity } from './connectivity';
 import { deviceInfo } from './deviceInfo';
+import { fileAdapters } from './files';
+import { locationAdapters } from './location';
+import { notificationAdapters } from './notifications';
 import { tokenStorage } from './tokenStorage';
 
 export const nativeAdapters: PlatformAdapters = {
+  ...fileAdapters,
+  ...locationAdapters,
+  ...notificationAdapters,
   connectivity,
   deviceInfo,
   fetch: (request, init) => fetch(request, init),

@@ -9,6 +9,14 @@ export function addCoreRoutes(server: InMemoryServer): void {
     supportPhone: '0572-5550100',
     supportEmail: 'support@example.com',
   }));
+  server.handle('get', '/settings', () => ({
+    supportPhone: '0572-5550100',
+    supportEmail: 'support@example.com',
+    offlineAfterMin: 15,
+    commandTimeoutS: 60,
+    escalateAfterMin: 15,
+    timeZone: 'Asia/Shanghai',
+  }));
   server.handle('post', '/auth/code', () => undefined);
   server.handle('post', '/auth/verify', ({ body }) => {
     if (body.code !== SIGN_IN_CODE) {

@@ -3,8 +3,10 @@ import { type ReactNode, useRef } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import type { FakeControls } from '../../fakes/fakeAdapters';
+import { LocationSection } from './LocationSection';
 import { LoginsSection } from './LoginsSection';
 import { NetworkSection } from './NetworkSection';
+import { PushSection } from './PushSection';
 import { SimulatorSection } from './SimulatorSection';
 
 const queryClient = new QueryClient({ defaultOptions: { queries: { refetchInterval: 2000, retry: false } } });
@@ -19,6 +21,8 @@ function Preview(): ReactNode {
       <aside>
         <LoginsSection />
         <NetworkSection getControls={getControls} />
+        <LocationSection getControls={getControls} />
+        <PushSection getControls={getControls} />
         <SimulatorSection />
       </aside>
     </main>

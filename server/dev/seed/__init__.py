@@ -5,9 +5,13 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from dev.fakes import AdjustableClock, RecordingMailSender
+from dev.seed.commands import seed_commands
+from dev.seed.documents import seed_documents
 from dev.seed.history import seed_history
 from dev.seed.messages import mark_old_messages_read
+from dev.seed.site_events import seed_site_events
 from dev.seed.sites import seed_sites
+from dev.seed.tracks import seed_tracks
 from dev.seed.users import seed_support_contacts, seed_users
 from weirline.app import create_app
 from weirline.config import Config
@@ -31,4 +35,8 @@ async def seed_database(config: Config, history_day_count: int = 30) -> None:
             await seed_support_contacts(session)
             sites = await seed_sites(session, users, start_at)
             await seed_history(context, clock, session, sites, start_at, now)
+            await seed_commands(context, session, users, now)
+            await seed_documents(context, session, users, now)
+            await seed_site_events(context, session, users, now)
+            await seed_tracks(context, session, users, now)
             await mark_old_messages_read(session, now)

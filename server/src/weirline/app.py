@@ -10,7 +10,7 @@ from weirline.config import Config
 from weirline.context import AppContext
 from weirline.database import create_engine, create_session_factory
 from weirline.error_handlers import ErrorResponse, add_error_handlers
-from weirline.features import JOBS, ROUTERS
+from weirline.features import BACKGROUND_SERVICES, JOBS, ROUTERS
 from weirline.ingestion.writer import ReportWriter
 from weirline.mail import MailSender
 from weirline.realtime.listener import ChangeListener
@@ -34,6 +34,8 @@ def create_app(config: Config, clock: Clock, mail_sender: MailSender, jobs: Sequ
             stack.push_async_callback(engine.dispose)
             await stack.enter_async_context(context.change_listener.run())
             await stack.enter_async_context(context.report_writer.run())
+            for run_service in BACKGROUND_SERVICES:
+                await stack.enter_async_context(run_service(app))
             await stack.enter_async_context(run_scheduler(context, jobs))
             yield
 

@@ -9,6 +9,11 @@ export const settingsKeys = {
   support: (serverUrl: string) => ['settings', 'support', serverUrl] as const,
 };
 
+export function useSettings(): UseQueryResult<Schemas['SettingsResponse']> {
+  const { api } = useServices();
+  return useQuery({ queryKey: settingsKeys.all, queryFn: () => getData(api.GET('/settings')) });
+}
+
 export function useSupportContacts(): UseQueryResult<Schemas['SupportResponse']> {
   const { api } = useServices();
   const serverUrl = useSession(state => state.serverUrl);

@@ -42,3 +42,5 @@ async def update_offline_alarms(context: AppContext, session: AsyncSession) -> N
 
 
 OFFLINE_ALARM_JOB = Job(update_offline_alarms, interval_s=3)
+
+JOBS = [OFFLINE_ALARM_JOB]

@@ -16,3 +16,5 @@ async def delete_expired_auth_records(context: AppContext, session: AsyncSession
 
 
 AUTH_CLEANUP_JOB = Job(delete_expired_auth_records, interval_s=600)
+
+JOBS = [AUTH_CLEANUP_JOB]

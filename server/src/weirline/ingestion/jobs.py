@@ -31,3 +31,5 @@ async def delete_old_rejections(context: AppContext, session: AsyncSession) -> N
 
 
 REJECTION_CLEANUP_JOB = Job(delete_old_rejections, interval_s=600)
+
+JOBS = [REJECTION_CLEANUP_JOB]

@@ -9,7 +9,7 @@ from weirline.database import Base, UuidPrimaryKey
 
 MessageKind = Literal["alarm", "assignment", "announcement"]
 LinkType = Literal["alarm", "site", "document"]
-TemplateKey = Literal["alarm_opened", "alarm_upgraded", "site_assigned", "announcement"]
+TemplateKey = Literal["alarm_opened", "alarm_upgraded", "site_assigned", "inspection_due", "announcement"]
 
 
 class Message(Base):

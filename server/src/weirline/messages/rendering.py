@@ -19,6 +19,10 @@ TEMPLATES: dict[TemplateKey, tuple[LocalizedText, LocalizedText]] = {
         LocalizedText(en="New site assigned", zh="新分配的站点"),
         LocalizedText(en="You now look after {site_name}.", zh="{site_name}现由您负责运维。"),
     ),
+    "inspection_due": (
+        LocalizedText(en="Inspection due", zh="巡检到期"),
+        LocalizedText(en="{site_name} is due for an inspection.", zh="{site_name}已到巡检时间。"),
+    ),
     "announcement": (LocalizedText(en="{title}", zh="{title}"), LocalizedText(en="{body}", zh="{body}")),
 }
 

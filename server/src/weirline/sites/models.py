@@ -24,6 +24,7 @@ class Site(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     address_text: Mapped[str]
+    inspection_interval_days: Mapped[int | None]
     gateway_key_hash: Mapped[bytes | None] = mapped_column(unique=True)
     last_report_at: Mapped[datetime | None]
     # The receipt time of the report that last brought the site online.

@@ -52,6 +52,7 @@ async def build_site_responses(
                 lat=site.lat,
                 lng=site.lng,
                 address_text=site.address_text,
+                inspection_interval_days=site.inspection_interval_days,
                 status=get_site_status(site.last_report_at, alarms.open_count, settings.offline_after, now),
                 last_report_at=site.last_report_at,
                 operator_ids=sorted(operator_ids[site.id]),

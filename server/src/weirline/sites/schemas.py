@@ -7,10 +7,11 @@ from pydantic import Field
 from weirline.alarms.schemas import AlarmSummary
 from weirline.devices.schemas import DeviceResponse
 from weirline.points.schemas import PointResponse
-from weirline.schemas import ApiModel, Latitude, Longitude, Name, WithoutNul
+from weirline.schemas import ApiModel, Latitude, Longitude, Name, NotBoolean, WithoutNul
 from weirline.sites.models import SiteStatus, SiteType
 
 AddressText = Annotated[str, Field(max_length=200), WithoutNul]
+IntervalDays = Annotated[int, Field(ge=1, le=366), NotBoolean]
 
 
 class SiteCreate(ApiModel):
@@ -19,6 +20,7 @@ class SiteCreate(ApiModel):
     lat: Latitude
     lng: Longitude
     address_text: AddressText = ""
+    inspection_interval_days: IntervalDays | None = None
 
 
 class SiteUpdate(ApiModel):
@@ -27,6 +29,7 @@ class SiteUpdate(ApiModel):
     lat: Latitude | None = None
     lng: Longitude | None = None
     address_text: AddressText | None = None
+    inspection_interval_days: IntervalDays | None = None
 
 
 class SiteResponse(ApiModel):
@@ -36,6 +39,7 @@ class SiteResponse(ApiModel):
     lat: float
     lng: float
     address_text: str
+    inspection_interval_days: int | None
     status: SiteStatus
     last_report_at: datetime | None
     operator_ids: list[UUID]

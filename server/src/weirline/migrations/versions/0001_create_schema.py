@@ -60,6 +60,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("address_text", sa.Text(), nullable=False),
+        sa.Column("inspection_interval_days", sa.Integer(), nullable=True),
         sa.Column("gateway_key_hash", sa.LargeBinary(), nullable=True),
         sa.Column("last_report_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("online_since", sa.DateTime(timezone=True), nullable=True),

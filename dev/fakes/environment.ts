@@ -1,0 +1,8 @@
+import type { KeyValueStorage, PlatformAdapters } from '../../src/domain/platform';
+
+/** What the fakes need from their host, the browser or Jest. */
+export interface FakeEnvironment {
+  fetch: PlatformAdapters['fetch'];
+  languageTag: string;
+  storage: KeyValueStorage;
+}

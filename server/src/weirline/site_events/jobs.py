@@ -1,0 +1,3 @@
+from weirline.scheduler import Job
+
+JOBS: list[Job] = []

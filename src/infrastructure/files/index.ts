@@ -1,0 +1,3 @@
+import type { FileAdapters } from '../../domain/adapters/files';
+
+export const fileAdapters: FileAdapters = {};

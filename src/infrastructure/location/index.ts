@@ -1,0 +1,3 @@
+import type { LocationAdapters } from '../../domain/adapters/location';
+
+export const locationAdapters: LocationAdapters = {};

@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from '../../domain/adapters/notifications';
+
+export const notificationAdapters: NotificationAdapters = {};

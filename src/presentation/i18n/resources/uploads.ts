@@ -1,0 +1,3 @@
+import { defineResource } from '../defineResource';
+
+export const uploads = defineResource({ en: {}, zh: {} });
