@@ -46,8 +46,8 @@ module.exports = {
     },
     { files: ['dev/preview/**', 'e2e/**'], env: { browser: true } },
     { files: ['dev/testing/**'], env: { jest: true } },
-    // A Playwright fixture's `use` is not a React hook.
-    { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+    // A Playwright fixture must destructure its first parameter, and its `use` is not a React hook.
+    { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
     {
       files: ['src/**/*.tsx'],
       excludedFiles: ['*.test.*'],

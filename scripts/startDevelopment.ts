@@ -7,16 +7,14 @@ import concurrently from 'concurrently';
 
 import { findServerPython, PrerequisiteError, SERVER_DIRECTORY } from './prerequisites';
 
-const PORTS = { server: 8000, simulator: 8001, Metro: 8081, preview: 5173 };
+const PORTS = { server: 8000, simulator: 8001, 'HJ 212': 8002, Metro: 8081, preview: 5173 };
 
 async function checkPortIsFree(name: string, port: number): Promise<void> {
   const server = createServer().listen(port, '127.0.0.1');
   try {
     await once(server, 'listening');
   } catch {
-    throw new PrerequisiteError(
-      `Port ${port}, which the ${name} process needs, is in use. Stop the program on it.`,
-    );
+    throw new PrerequisiteError(`Port ${port}, needed for ${name}, is in use. Stop the program on it.`);
   }
   await once(server.close(), 'close');
 }
@@ -41,7 +39,7 @@ async function startDevelopment(): Promise<void> {
     [
       {
         name: 'server',
-        command: `"${python}" -m dev.serve --seed --port ${PORTS.server}`,
+        command: `"${python}" -m dev.serve --seed --port ${PORTS.server} --hj212-port ${PORTS['HJ 212']}`,
         cwd: SERVER_DIRECTORY,
       },
       {

@@ -20,17 +20,19 @@ export async function findFreePort(): Promise<number> {
 /** Each worker gets its own preview, and its own real server on a temporary database. */
 export const testWithServers = base.extend<
   {},
-  { serverArguments: string[]; serverUrl: string; previewUrl: string }
+  { serverArguments: string[]; hj212Port: number; serverUrl: string; previewUrl: string }
 >({
   serverArguments: [[], { option: true, scope: 'worker' }],
 
+  hj212Port: [async ({}, use) => use(await findFreePort()), { scope: 'worker' }],
+
   serverUrl: [
-    async ({ serverArguments }, use) => {
+    async ({ hj212Port, serverArguments }, use) => {
       const port = await findFreePort();
       const url = `http://127.0.0.1:${port}`;
       const server = spawn(
         findServerPython(),
-        ['-m', 'dev.serve', '--temporary', `--port=${port}`, ...serverArguments],
+        ['-m', 'dev.serve', '--temporary', `--port=${port}`, `--hj212-port=${hj212Port}`, ...serverArguments],
         {
           cwd: SERVER_DIRECTORY,
           stdio: 'inherit',

@@ -1,6 +1,6 @@
 """What the development server and the simulator's control API share."""
 
-import signal
+from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
@@ -17,10 +17,14 @@ def allow_loopback_origins(app: FastAPI) -> None:
     )
 
 
+class GracefulServer(uvicorn.Server):
+    """`npm run dev` forwards Ctrl-C, and Uvicorn would take that second SIGINT as an order to abort."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
+
+
 async def serve_until_stopped(app: FastAPI, port: int) -> None:
     """Serve `app` on loopback, and return after SIGINT or SIGTERM."""
     config = uvicorn.Config(app, port=port, log_level="warning", timeout_graceful_shutdown=1)
-    # Uvicorn raises its stop signal again on return, which would skip the caller's clean-up.
-    for stop_signal in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(stop_signal, lambda _signal, _frame: None)
-    await uvicorn.Server(config).serve()
+    await GracefulServer(config).serve()

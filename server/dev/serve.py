@@ -30,7 +30,7 @@ def create_development_app(config: Config) -> FastAPI:
     return app
 
 
-async def run_server(port: int, is_temporary: bool, is_seeded: bool) -> None:
+async def run_server(port: int, hj212_port: int | None, is_temporary: bool, is_seeded: bool) -> None:
     async with AsyncExitStack() as stack:
         if is_temporary:
             database_url = await stack.enter_async_context(create_temporary_database())
@@ -40,19 +40,21 @@ async def run_server(port: int, is_temporary: bool, is_seeded: bool) -> None:
             upload_directory = UPLOAD_DIRECTORY
             await create_database_if_missing(database_url)
             await upgrade_database(database_url)
-        config = create_development_config(database_url, upload_directory)
         if is_seeded:
-            await seed_database(config)
+            await seed_database(create_development_config(database_url, upload_directory))
+        config = create_development_config(database_url, upload_directory, hj212_port)
         await serve_until_stopped(create_development_app(config), port)
 
 
-def serve_api(port: int = 8000, temporary: bool = False, seed: bool = False) -> None:
+def serve_api(
+    port: int = 8000, hj212_port: int | None = None, temporary: bool = False, seed: bool = False
+) -> None:
     """Serve on loopback.
 
     With --temporary, use a new database that is dropped on exit. With --seed, first fill a database
     that has no users with the sample county.
     """
-    asyncio.run(run_server(port, temporary, seed))
+    asyncio.run(run_server(port, hj212_port, temporary, seed))
 
 
 if __name__ == "__main__":

@@ -1,5 +1,6 @@
 import asyncio
 import copy
+import os
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from typing import Annotated, NoReturn, TypeVar
@@ -129,6 +130,7 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1)] = 1,
 ) -> None:
     """Run the API, the WebSocket and the jobs."""
+    os.environ["WEIRLINE_HOST"] = host
     config = load_config(Config)
     load_config(SmtpConfig)
     with report_errors():

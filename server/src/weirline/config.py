@@ -30,6 +30,8 @@ class SigningConfig(DatabaseConfig):
 class Config(SigningConfig):
     upload_directory: Path
     hj212_port: Port | None = None
+    # The address to listen on. `weirline serve` passes --host to its workers through this variable.
+    host: str = Field(default="127.0.0.1", validation_alias="WEIRLINE_HOST")
 
 
 class SmtpConfig(BaseSettings):
