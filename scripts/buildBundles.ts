@@ -1,4 +1,4 @@
-/** Builds the Android and iOS release bundles, and fails if either holds a file from dev/. */
+/** Builds the Android and iOS release bundles, compiles them with Hermes, and fails if either holds a file from dev/. */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,6 +6,15 @@ import { join } from 'node:path';
 import { PROJECT_DIRECTORY } from './prerequisites';
 
 const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'build', 'bundles');
+const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin',
+  linux: 'linux64-bin',
+  win32: 'win64-bin',
+};
+const HERMESC_PATH = join(
+  PROJECT_DIRECTORY,
+  `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`,
+);
 
 function buildBundle(platform: string): void {
   const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.bundle`);
@@ -22,6 +31,9 @@ function buildBundle(platform: string): void {
     ],
     { cwd: PROJECT_DIRECTORY, stdio: 'inherit' },
   );
+  execFileSync(HERMESC_PATH, ['-emit-binary', '-w', '-out', `${bundlePath}.hbc`, bundlePath], {
+    stdio: 'inherit',
+  });
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   const devSources = sources.filter(source => source.startsWith(join(PROJECT_DIRECTORY, 'dev')));
   if (devSources.length > 0) {
