@@ -23,6 +23,11 @@ export const common = defineResource({
     offline: 'Offline',
     offlineSince: 'Offline – showing data from {{time}}',
     needsConnection: 'This needs a connection to the server.',
+    crash: {
+      title: 'This screen stopped working',
+      description: 'Your waiting uploads and your track are safe.',
+      restart: 'Reopen',
+    },
     discard: {
       title: 'Discard your changes?',
       description: 'What you entered has not been saved.',
@@ -55,6 +60,7 @@ export const common = defineResource({
     offline: '网络已断开',
     offlineSince: '网络已断开，显示 {{time}} 的数据',
     needsConnection: '此操作需要连接服务器。',
+    crash: { title: '页面出现异常', description: '待上传的内容和轨迹不会丢失。', restart: '重新打开' },
     discard: {
       title: '放弃修改？',
       description: '已填写的内容尚未保存。',
