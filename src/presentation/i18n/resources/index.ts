@@ -6,6 +6,7 @@ export { control } from './control';
 export { documents } from './documents';
 export { escalation } from './escalation';
 export { events } from './events';
+export { forms } from './forms';
 export { gateway } from './gateway';
 export { map } from './map';
 export { me } from './me';
