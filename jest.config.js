@@ -3,7 +3,9 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/testing/setUp.ts'],
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|standard-navigation|uuid))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|uuid|supercluster|kdbush|gcoord))',
+  ],
   fakeTimers: {
     enableGlobally: true,
     doNotFake: ['nextTick', 'queueMicrotask'],
