@@ -12,6 +12,8 @@ export function buildSite(fields: Partial<SiteDetail> = {}): SiteDetail {
     lng: 119.7,
     addressText: '18 East River Road',
     inspectionIntervalDays: null,
+    lastInspectionAt: null,
+    inspectionDueAt: null,
     status: 'online',
     lastReportAt: getTimeAgo(0),
     operatorIds: [],

@@ -25,6 +25,10 @@ class Site(Base):
     lng: Mapped[float]
     address_text: Mapped[str]
     inspection_interval_days: Mapped[int | None]
+    # When the site was given an interval. Until its first inspection, the interval counts from here.
+    inspections_tracked_since: Mapped[datetime | None]
+    # When the latest "inspection due" Message was sent.
+    inspection_notified_at: Mapped[datetime | None]
     gateway_key_hash: Mapped[bytes | None] = mapped_column(unique=True)
     last_report_at: Mapped[datetime | None]
     # The receipt time of the report that last brought the site online.

@@ -13,6 +13,7 @@ from weirline.devices.service import list_site_devices
 from weirline.pagination import Page, PageRequest, fetch_page
 from weirline.points.service import list_site_points
 from weirline.settings.service import get_settings
+from weirline.site_events.inspections import LAST_INSPECTION_AT, build_inspection_due_at
 from weirline.sites.access import select_visible_sites
 from weirline.sites.models import Assignment, Site
 from weirline.sites.schemas import SiteDetailResponse, SiteResponse
@@ -40,10 +41,17 @@ async def build_site_responses(
         select(Assignment.site_id, Assignment.user_id).where(Assignment.site_id.in_(site_ids))
     ):
         operator_ids[site_id].append(user_id)
+    inspection_rows = await session.execute(
+        select(Site.id, LAST_INSPECTION_AT, build_inspection_due_at(settings.time_zone, now)).where(
+            Site.id.in_(site_ids)
+        )
+    )
+    inspection_times = {site_id: (last_at, due_at) for site_id, last_at, due_at in inspection_rows}
 
     responses = []
     for site in sites:
         alarms = alarm_summaries.get(site.id, OpenAlarmSummary())
+        last_inspection_at, inspection_due_at = inspection_times[site.id]
         responses.append(
             SiteResponse(
                 id=site.id,
@@ -53,6 +61,8 @@ async def build_site_responses(
                 lng=site.lng,
                 address_text=site.address_text,
                 inspection_interval_days=site.inspection_interval_days,
+                last_inspection_at=last_inspection_at,
+                inspection_due_at=inspection_due_at,
                 status=get_site_status(site.last_report_at, alarms.open_count, settings.offline_after, now),
                 last_report_at=site.last_report_at,
                 operator_ids=sorted(operator_ids[site.id]),

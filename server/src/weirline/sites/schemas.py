@@ -40,6 +40,10 @@ class SiteResponse(ApiModel):
     lng: float
     address_text: str
     inspection_interval_days: int | None
+    last_inspection_at: datetime | None
+    inspection_due_at: datetime | None = Field(
+        description="The start of the day, in Settings.timeZone, on which the next inspection is due."
+    )
     status: SiteStatus
     last_report_at: datetime | None
     operator_ids: list[UUID]

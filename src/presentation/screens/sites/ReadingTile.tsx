@@ -14,6 +14,7 @@ import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/timeFormat';
+import { useStackNavigation } from '../../navigation/types';
 import { COMPACT_SPACING, spacing, type Tone } from '../../theme/tokens';
 import { RangeBar } from './RangeBar';
 import { Sparkline } from './Sparkline';
@@ -30,6 +31,7 @@ export function formatThresholds(t: TFunction, { low, high }: Thresholds): strin
 
 export const ReadingTile = memo(function ReadingTileContent({ point }: { point: Point }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const now = useNow();
   const value = point.lastValue;
   const rangeState = value === null ? 'inRange' : getRangeState(value, point);
@@ -50,7 +52,11 @@ export const ReadingTile = memo(function ReadingTileContent({ point }: { point: 
     .join(', ');
 
   return (
-    <Card accessibilityLabel={accessibilityLabel} style={styles.tile}>
+    <Card
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => navigation.navigate('Trend', { siteId: point.siteId, pointId: point.id })}
+      style={styles.tile}
+    >
       <Row gap={spacing.xs} align="flex-start" style={styles.heading}>
         <Text size="small" color="text2" numberOfLines={2} style={styles.name}>
           {point.name}

@@ -6,16 +6,17 @@ import { StyleSheet } from 'react-native';
 import type { AlarmSummary, Site } from '../../../data/api/types';
 import { formatQuantity } from '../../../domain/numbers';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../i18n/timeFormat';
 import { useStackNavigation } from '../../navigation/types';
-import { COMPACT_SPACING, spacing } from '../../theme/tokens';
+import { COMPACT_SPACING, spacing, type Tone } from '../../theme/tokens';
 import { ALARM_LEVEL_TONES, getAlarmTitle } from '../alarms/appearance';
 import { SITE_TYPE_ICONS } from './appearance';
+import { describeInspectionDue, getDaysUntilInspection, getInspectionTone } from './inspection';
 import { SiteStatusPill } from './SiteStatusPill';
 
 const TILE_SIZE = 40;
@@ -29,11 +30,23 @@ function describeAlarms(t: TFunction, topAlarm: AlarmSummary, openAlarmCount: nu
     : description;
 }
 
+function DetailLine({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactNode {
+  return (
+    <Row gap={6} style={styles.detailLine}>
+      <Icon name={icon} size={16} color={tone} />
+      <Text size="small" color={tone} style={styles.detailText}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 export const SiteCard = memo(function SiteCardContent({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const now = useNow();
   const { topAlarm } = site;
+  const inspectionDayCount = getDaysUntilInspection(site, now);
   const lastReport = site.lastReportAt ? formatAge(t, site.lastReportAt, now) : t('sites.neverReported');
   return (
     <Card onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })} style={styles.card}>
@@ -50,19 +63,25 @@ export const SiteCard = memo(function SiteCardContent({ site }: { site: Site }):
         <SiteStatusPill status={site.status} />
       </Row>
       {topAlarm && (
-        <Row gap={6} style={styles.detailLine}>
-          <Icon name="error" size={16} color={ALARM_LEVEL_TONES[topAlarm.level]} />
-          <Text size="small" color={ALARM_LEVEL_TONES[topAlarm.level]} style={styles.detailText}>
-            {describeAlarms(t, topAlarm, site.openAlarmCount)}
-          </Text>
-        </Row>
+        <DetailLine
+          icon="error"
+          tone={ALARM_LEVEL_TONES[topAlarm.level]}
+          text={describeAlarms(t, topAlarm, site.openAlarmCount)}
+        />
+      )}
+      {inspectionDayCount !== null && (
+        <DetailLine
+          icon="event"
+          tone={getInspectionTone(inspectionDayCount)}
+          text={describeInspectionDue(t, inspectionDayCount)}
+        />
       )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: 14 },
+  card: { gap: spacing.xs, paddingVertical: 14 },
   detailLine: { marginLeft: TILE_SIZE + COMPACT_SPACING },
   detailText: { flex: 1 },
 });

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StyleSheet } from 'react-native';
+
 import { Column, Row } from '../../components/Layout';
 import { SearchField } from '../../components/SearchField';
 import { SelectPill } from '../../components/Select';
 import { spacing } from '../../theme/tokens';
 import { SITE_STATUSES, SITE_TYPES } from './appearance';
-import type { SiteFilter } from './siteFilter';
+import { INSPECTION_FILTERS, type SiteFilter } from './siteFilter';
 
 interface SiteFilterBarProps {
   filter: SiteFilter;
+  hasInspectionFilter: boolean;
   onChange: (filter: SiteFilter) => void;
 }
 
-export function SiteFilterBar({ filter, onChange }: SiteFilterBarProps): ReactNode {
+export function SiteFilterBar({ filter, hasInspectionFilter, onChange }: SiteFilterBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap={spacing.xs}>
@@ -22,7 +25,7 @@ export function SiteFilterBar({ filter, onChange }: SiteFilterBarProps): ReactNo
         value={filter.search}
         onChange={search => onChange({ ...filter, search })}
       />
-      <Row wrap>
+      <Row wrap style={styles.pills}>
         <SelectPill<SiteFilter['type']>
           label={t('sites.typeFilter')}
           options={[
@@ -41,7 +44,22 @@ export function SiteFilterBar({ filter, onChange }: SiteFilterBarProps): ReactNo
           value={filter.status}
           onChange={status => onChange({ ...filter, status })}
         />
+        {hasInspectionFilter && (
+          <SelectPill<SiteFilter['inspection']>
+            label={t('sites.inspection.filter')}
+            options={(['all', ...INSPECTION_FILTERS] as const).map(value => ({
+              value,
+              label: t(`sites.inspection.filters.${value}`),
+            }))}
+            value={filter.inspection}
+            onChange={inspection => onChange({ ...filter, inspection })}
+          />
+        )}
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  pills: { rowGap: 0 },
+});

@@ -8,9 +8,10 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import { formatTime } from '../../i18n/timeFormat';
+import { formatAge, formatTime } from '../../i18n/timeFormat';
 import { useStackNavigation } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
+import { describeInspectionDue, getDaysUntilInspection, getInspectionTone } from './inspection';
 import { SiteStatusPill } from './SiteStatusPill';
 
 export function describeOpenAlarms(
@@ -29,6 +30,12 @@ export function SiteStatusCard({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const now = useNow();
+  const inspectionDayCount = getDaysUntilInspection(site, now);
+  const lastReport = site.lastReportAt
+    ? t('sites.detail.reported', { time: formatTime(t, site.lastReportAt, now) })
+    : t('sites.neverReported');
+  const lastInspection =
+    site.lastInspectionAt && t('sites.inspection.last', { age: formatAge(t, site.lastInspectionAt, now) });
   return (
     <Card>
       <Column gap={spacing.sm}>
@@ -36,9 +43,7 @@ export function SiteStatusCard({ site }: { site: Site }): ReactNode {
           <Column fill>
             <Text weight="500">{site.addressText || t(`sites.types.${site.type}`)}</Text>
             <Text size="small" color="text2">
-              {site.lastReportAt
-                ? t('sites.detail.reported', { time: formatTime(t, site.lastReportAt, now) })
-                : t('sites.neverReported')}
+              {[lastReport, lastInspection].filter(Boolean).join(' · ')}
             </Text>
           </Column>
           <SiteStatusPill status={site.status} />
@@ -48,6 +53,14 @@ export function SiteStatusCard({ site }: { site: Site }): ReactNode {
             tone={site.criticalAlarmCount > 0 ? 'danger' : 'warning'}
             message={describeOpenAlarms(t, site)}
             onPress={() => navigation.push('Alarms', { siteId: site.id })}
+          />
+        )}
+        {inspectionDayCount !== null && (
+          <Notice
+            tone={getInspectionTone(inspectionDayCount)}
+            icon="event"
+            message={describeInspectionDue(t, inspectionDayCount)}
+            onPress={() => navigation.navigate('SiteEvents', { siteId: site.id })}
           />
         )}
         {site.status === 'offline' && site.lastReportAt && (

@@ -2,14 +2,28 @@ import type { Site } from '../../../data/api/types';
 import { compareNames } from '../../../domain/sorting';
 import { matchesSearch } from '../../../domain/text';
 import { SITE_STATUSES } from './appearance';
+import { getDaysUntilInspection } from './inspection';
+
+/** The most days until the due day that each inspection filter accepts. */
+const MAX_DAYS_BY_INSPECTION_FILTER = { dueSoon: 3, due: 0, overdue: -1 };
+
+type InspectionFilter = keyof typeof MAX_DAYS_BY_INSPECTION_FILTER;
+
+export const INSPECTION_FILTERS = Object.keys(MAX_DAYS_BY_INSPECTION_FILTER) as InspectionFilter[];
 
 export interface SiteFilter {
   search: string;
   type: Site['type'] | 'all';
   status: Site['status'] | 'all';
+  inspection: InspectionFilter | 'all';
 }
 
-export const NO_SITE_FILTER: SiteFilter = { search: '', type: 'all', status: 'all' };
+export const NO_SITE_FILTER: SiteFilter = { search: '', type: 'all', status: 'all', inspection: 'all' };
+
+function matchesInspection(site: Site, filter: InspectionFilter, now: number): boolean {
+  const dayCount = getDaysUntilInspection(site, now);
+  return dayCount !== null && dayCount <= MAX_DAYS_BY_INSPECTION_FILTER[filter];
+}
 
 function compareUrgency(first: Site, second: Site): number {
   return (
@@ -20,12 +34,13 @@ function compareUrgency(first: Site, second: Site): number {
 }
 
 /** Returns the matching sites: those with a critical alarm first, then by status and name. */
-export function filterSites(sites: readonly Site[], filter: SiteFilter): Site[] {
+export function filterSites(sites: readonly Site[], filter: SiteFilter, now: number): Site[] {
   return sites
     .filter(
       site =>
         (filter.type === 'all' || site.type === filter.type) &&
         (filter.status === 'all' || site.status === filter.status) &&
+        (filter.inspection === 'all' || matchesInspection(site, filter.inspection, now)) &&
         matchesSearch(filter.search, site.name),
     )
     .sort(compareUrgency);

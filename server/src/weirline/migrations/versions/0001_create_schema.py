@@ -61,6 +61,8 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("address_text", sa.Text(), nullable=False),
         sa.Column("inspection_interval_days", sa.Integer(), nullable=True),
+        sa.Column("inspections_tracked_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("inspection_notified_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("gateway_key_hash", sa.LargeBinary(), nullable=True),
         sa.Column("last_report_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("online_since", sa.DateTime(timezone=True), nullable=True),
@@ -185,6 +187,33 @@ def upgrade() -> None:
         sa.Column("remaining_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id")),
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "site_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_site_events_author_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_site_events_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_site_events")),
+    )
+    op.create_index(
+        "ix_site_events_inspections",
+        "site_events",
+        ["site_id", "occurred_at"],
+        unique=False,
+        postgresql_where=sa.text("type = 'inspection'"),
+    )
+    op.create_index(
+        op.f("ix_site_events_site_id_occurred_at_id"),
+        "site_events",
+        ["site_id", "occurred_at", "id"],
+        unique=False,
     )
     op.create_table(
         "device_state_intervals",
