@@ -1,3 +1,14 @@
-import type { LocationAdapters } from '../../domain/adapters/location';
+import { GOOGLE_MAPS_API_KEY } from '@env';
 
-export const locationAdapters: LocationAdapters = {};
+import type { LocationAdapters } from '../../domain/adapters/location';
+import { backgroundService } from './backgroundService';
+import { geolocation } from './geolocation';
+import { locationPermissions } from './locationPermissions';
+import { isNativeMapAvailable, NativeMap } from './NativeMap';
+
+export const locationAdapters: LocationAdapters = {
+  backgroundService,
+  geolocation,
+  locationPermissions,
+  NativeMap: isNativeMapAvailable(GOOGLE_MAPS_API_KEY) ? NativeMap : null,
+};
