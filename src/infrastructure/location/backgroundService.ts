@@ -14,7 +14,7 @@ export const backgroundService: BackgroundService = {
       taskName: 'TrackRecording',
       taskTitle: title,
       taskDesc: description,
-      taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+      taskIcon: { name: 'ic_notification', type: 'drawable' },
       foregroundServiceType: ['location'],
     }),
   stop: () => BackgroundActions.stop(),
