@@ -9,11 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from weirline.alarms.models import Alarm
-from weirline.alarms.schemas import AlarmFilter, AlarmPage, AlarmResponse, AlarmSummary
+from weirline.alarms.schemas import AlarmFilter, AlarmPage, AlarmResponse, AlarmSummary, AlarmView
 from weirline.devices.models import Device
 from weirline.errors import ApiError, ErrorType
+from weirline.local_dates import ONE_DAY, get_day_start
 from weirline.pagination import PageRequest, fetch_page
 from weirline.points.models import Point
+from weirline.settings.service import get_settings
 from weirline.sites.access import select_visible_site_ids
 from weirline.sites.models import Site
 from weirline.users.models import User
@@ -65,33 +67,52 @@ class OpenAlarmSummary:
     top_alarm: AlarmSummary | None = None
 
 
+@dataclass(frozen=True)
+class AlarmListQuery:
+    statement: Select[*tuple[Any, ...]]
+    # Lists are in descending order of this key.
+    sort_key: list[SQLColumnExpression[Any]]
+
+
 def is_alarm_visible(user: User) -> ColumnElement[bool]:
     """The alarms of a deleted site stay in the history."""
     return Alarm.site_id.in_(select_visible_site_ids(user, include_archived=True))
 
 
-def build_filter_conditions(user: User, alarm_filter: AlarmFilter) -> list[ColumnElement[bool]]:
+async def build_filter_conditions(
+    session: AsyncSession, user: User, alarm_filter: AlarmFilter
+) -> list[ColumnElement[bool]]:
     """Return the conditions for every field of `alarm_filter` except `view`."""
+    time_zone = (await get_settings(session)).zone_info
     conditions = [is_alarm_visible(user)]
     if alarm_filter.site_id is not None:
         conditions.append(Alarm.site_id == alarm_filter.site_id)
+    if alarm_filter.point_id is not None:
+        conditions.append(Alarm.point_id == alarm_filter.point_id)
     if alarm_filter.level is not None:
         conditions.append(Alarm.level == alarm_filter.level)
+    if alarm_filter.from_date is not None:
+        conditions.append(Alarm.start_at >= get_day_start(alarm_filter.from_date, time_zone))
+    if alarm_filter.to_date is not None:
+        conditions.append(Alarm.start_at < get_day_start(alarm_filter.to_date + ONE_DAY, time_zone))
     return conditions
+
+
+def build_list_query(view: AlarmView, conditions: list[ColumnElement[bool]]) -> AlarmListQuery:
+    statement = SELECT_ALARM_RESPONSES.where(*conditions)
+    if view == "active":
+        return AlarmListQuery(statement.where(IS_OPEN), [LEVEL_RANK, Alarm.start_at, Alarm.id])
+    if view == "history":
+        return AlarmListQuery(statement.where(~IS_OPEN), [Alarm.closed_at, Alarm.id])
+    return AlarmListQuery(statement, [Alarm.start_at, Alarm.id])
 
 
 async def list_alarms(
     session: AsyncSession, user: User, alarm_filter: AlarmFilter, page: PageRequest
 ) -> AlarmPage:
-    conditions = build_filter_conditions(user, alarm_filter)
-    sort_key: list[SQLColumnExpression[Any]]
-    if alarm_filter.view == "active":
-        statement = SELECT_ALARM_RESPONSES.where(*conditions, IS_OPEN)
-        sort_key = [LEVEL_RANK, Alarm.start_at, Alarm.id]
-    else:
-        statement = SELECT_ALARM_RESPONSES.where(*conditions, ~IS_OPEN)
-        sort_key = [Alarm.closed_at, Alarm.id]
-    rows, next_cursor = await fetch_page(session, statement, page, sort_key, descending=True)
+    conditions = await build_filter_conditions(session, user, alarm_filter)
+    query = build_list_query(alarm_filter.view, conditions)
+    rows, next_cursor = await fetch_page(session, query.statement, page, query.sort_key, descending=True)
     active_count = await session.execute(select(func.count()).select_from(Alarm).where(*conditions, IS_OPEN))
     return AlarmPage(
         items=[AlarmResponse.model_validate(row) for row in rows],

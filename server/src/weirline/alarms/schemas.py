@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -11,6 +11,9 @@ from weirline.pagination import Page
 from weirline.schemas import ApiModel, Note
 
 MIN_CLOSE_NOTE_LENGTH = 5
+MAX_BULK_ALARM_COUNT = 500
+
+AlarmView = Literal["active", "history", "all"]
 
 CLOSE_NOTE_TOO_SHORT = LocalizedText(
     en="Write at least 5 characters about what was done.", zh="请填写处理情况，至少 5 个字。"
@@ -18,9 +21,12 @@ CLOSE_NOTE_TOO_SHORT = LocalizedText(
 
 
 class AlarmFilter(ApiModel):
-    view: Literal["active", "history"]
+    view: AlarmView
     site_id: UUID | None
+    point_id: UUID | None
     level: AlarmLevel | None
+    from_date: date | None
+    to_date: date | None
 
 
 class AlarmSummary(ApiModel):
@@ -56,6 +62,18 @@ class AlarmResponse(AlarmSummary):
 
 class AlarmPage(Page[AlarmResponse]):
     active_count: int = Field(description="The number of open alarms that match the filters.")
+
+
+class BulkAcknowledgeRequest(ApiModel):
+    alarm_ids: set[UUID] = Field(max_length=MAX_BULK_ALARM_COUNT)
+
+
+class BulkAcknowledgeResponse(ApiModel):
+    acknowledged_count: int
+    already_handled: list[AlarmResponse] = Field(
+        description="Alarms that were acknowledged or closed before."
+    )
+    unavailable_count: int = Field(description="Alarms that do not exist or are not visible to the caller.")
 
 
 def check_close_note_length(note: str) -> str:

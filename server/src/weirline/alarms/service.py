@@ -8,8 +8,8 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.alarms.models import Alarm
-from weirline.alarms.queries import IS_OPEN, get_alarm
-from weirline.alarms.schemas import AlarmResponse
+from weirline.alarms.queries import IS_OPEN, SELECT_ALARM_RESPONSES, get_alarm, is_alarm_visible
+from weirline.alarms.schemas import AlarmResponse, BulkAcknowledgeResponse
 from weirline.errors import ApiError, ErrorType
 from weirline.realtime.changes import publish_change
 from weirline.sites.models import Site
@@ -51,13 +51,40 @@ async def close_open_alarms(
     )
 
 
+async def record_acknowledgments(
+    session: AsyncSession, user: User, alarm_ids: list[UUID], now: datetime
+) -> None:
+    ack_at = func.greatest(now, Alarm.start_at)
+    await update_open_alarms(
+        session, Alarm.id.in_(alarm_ids), status="acknowledged", ack_by=user.id, ack_at=ack_at
+    )
+
+
 async def acknowledge_alarm(session: AsyncSession, user: User, alarm_id: UUID, now: datetime) -> None:
     alarm = await lock_open_alarm(session, user, alarm_id)
     if alarm.status == "acknowledged":
         raise ApiError(ALREADY_ACKNOWLEDGED, name=alarm.ack_by_name)
-    ack_at = max(now, alarm.start_at)
-    await update_open_alarms(
-        session, Alarm.id == alarm_id, status="acknowledged", ack_by=user.id, ack_at=ack_at
+    await record_acknowledgments(session, user, [alarm_id], now)
+
+
+async def acknowledge_alarms(
+    session: AsyncSession, user: User, alarm_ids: set[UUID], now: datetime
+) -> BulkAcknowledgeResponse:
+    is_requested = Alarm.id.in_(alarm_ids) & is_alarm_visible(user)
+    # Ingestion also locks sites in ID order, so the two cannot deadlock.
+    await session.execute(
+        select(Site.id)
+        .where(Site.id.in_(select(Alarm.site_id).where(is_requested)))
+        .order_by(Site.id)
+        .with_for_update(key_share=True)
+    )
+    rows = (await session.execute(SELECT_ALARM_RESPONSES.where(is_requested).order_by(Alarm.start_at))).all()
+    active_ids = [row.id for row in rows if row.status == "active"]
+    await record_acknowledgments(session, user, active_ids, now)
+    return BulkAcknowledgeResponse(
+        acknowledged_count=len(active_ids),
+        already_handled=[AlarmResponse.model_validate(row) for row in rows if row.status != "active"],
+        unavailable_count=len(alarm_ids) - len(rows),
     )
 
 

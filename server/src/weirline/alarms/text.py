@@ -1,12 +1,22 @@
 """The user-facing wording of an alarm in Messages, mail and exports."""
 
-from weirline.alarms.models import AlarmKind, AlarmLevel
+from weirline.alarms.models import AlarmKind, AlarmLevel, AlarmStatus, SystemCloseNote
 from weirline.localization import Language, LocalizedText, format_number
 
 LEVEL_NAMES: dict[AlarmLevel, LocalizedText] = {
     "critical": LocalizedText(en="Critical", zh="严重"),
     "warning": LocalizedText(en="Warning", zh="警告"),
     "info": LocalizedText(en="Info", zh="提示"),
+}
+STATUS_NAMES: dict[AlarmStatus, LocalizedText] = {
+    "active": LocalizedText(en="Unacknowledged", zh="待确认"),
+    "acknowledged": LocalizedText(en="Acknowledged", zh="已确认"),
+    "closed": LocalizedText(en="Closed", zh="已关闭"),
+}
+SYSTEM_CLOSE_NOTES: dict[SystemCloseNote, LocalizedText] = {
+    "auto": LocalizedText(en="Cleared automatically", zh="已自动恢复"),
+    "superseded": LocalizedText(en="Replaced by the opposite alarm", zh="已被反向报警取代"),
+    "archived": LocalizedText(en="Closed when its source was deleted", zh="来源已删除，自动关闭"),
 }
 TITLES: dict[AlarmKind, LocalizedText] = {
     "high": LocalizedText(en="{name} high", zh="{name}过高"),
