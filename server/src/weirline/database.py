@@ -19,8 +19,6 @@ DATABASE_ERRORS = (OSError, exc.DBAPIError, exc.TimeoutError, asyncpg.PostgresEr
 OUTAGE_SQLSTATE_PREFIXES = (
     "08",  # Connection exception
     "25006",  # Read-only transaction, as on a standby
-    "28",  # Invalid authorization
-    "3D",  # Database does not exist, as during a restore
     "40",  # Transaction rollback
     "53",  # Insufficient resources
     "57",  # Operator intervention
@@ -83,7 +81,10 @@ def is_database_unavailable(error: Exception) -> bool:
     """Return whether `error` is an outage or overload, as opposed to a defect in one statement."""
     if isinstance(error, exc.DBAPIError):
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        return error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
+        failed_to_connect = error.statement is None
+        return (
+            failed_to_connect or error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
+        )
     # SQLAlchemy does not wrap socket errors or pool timeouts in DBAPIError.
     return isinstance(error, DATABASE_ERRORS)
 

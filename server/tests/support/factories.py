@@ -44,13 +44,14 @@ class Station:
 
 
 class Factory:
-    def __init__(self, transport, context):
+    def __init__(self, transport, context, base_url="http://weirline.test"):
         self._transport = transport
         self._context = context
+        self._base_url = base_url
 
     def create_client(self, token=None):
         headers = {"Authorization": f"Bearer {token}"} if token else {}
-        client = ApiClient(transport=self._transport, base_url="http://weirline.test", headers=headers)
+        client = ApiClient(transport=self._transport, base_url=self._base_url, headers=headers, timeout=60)
         client.token = token
         return client
 
