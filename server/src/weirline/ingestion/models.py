@@ -19,6 +19,20 @@ RejectionReason = Literal[
     "invalid_value",
     "value_too_large",
     "invalid_state",
+    # HJ 212 frames
+    "wrong_password",
+    "invalid_frame",
+    "invalid_frame_length",
+    "invalid_crc",
+    "encrypted_frame",
+    # HJ 212 data flags
+    "flag_stopped",
+    "flag_maintenance",
+    "flag_manual",
+    "flag_fault",
+    "flag_calibration",
+    "flag_communication",
+    "flag_unknown",
 ]
 
 

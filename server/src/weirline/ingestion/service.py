@@ -1,5 +1,6 @@
 """One ingestion transaction: lock the sites, load their state, apply the reports, write the result."""
 
+from collections import Counter
 from datetime import datetime
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from weirline.alarms.persistence import load_open_alarms, save_alarm_changes
 from weirline.bulk import execute_for_records
 from weirline.ingestion import statements
 from weirline.ingestion.batch import Batch, DeviceStatus, PointState, SiteState
+from weirline.ingestion.models import RejectionReason
 from weirline.ingestion.reports import Submission, SubmissionResult
 from weirline.realtime.changes import publish_change
 from weirline.settings.service import get_settings
@@ -29,7 +31,7 @@ async def ingest_submissions(
     await execute_for_records(session, statements.INSERT_LATE_STATES, batch.late_states)
     await execute_for_records(session, statements.UPDATE_SITES, batch.changed_sites.values())
     await save_alarm_changes(session, batch.alarm_changes, now)
-    await save_rejections(session, batch, now)
+    await save_rejections(session, batch.rejection_counts, now)
     publish_change(session, "report", batch.changed_sites)
     return results
 
@@ -78,11 +80,16 @@ async def insert_readings(session: AsyncSession, batch: Batch) -> None:
         result.duplicate_count += 1
 
 
-async def save_rejections(session: AsyncSession, batch: Batch, now: datetime) -> None:
-    if not batch.rejection_counts:
+async def save_rejections(
+    session: AsyncSession, rejection_counts: Counter[tuple[UUID, str, RejectionReason]], now: datetime
+) -> None:
+    """Add the occurrences in `rejection_counts`, which is keyed by site ID, code and reason."""
+    if not rejection_counts:
         return
-    site_ids, codes, reasons = zip(*batch.rejection_counts, strict=True)
-    counts = list(batch.rejection_counts.values())
+    # A fixed order prevents a deadlock between callers that hold no site lock.
+    keys = sorted(rejection_counts)
+    site_ids, codes, reasons = zip(*keys, strict=True)
+    counts = [rejection_counts[key] for key in keys]
     await session.execute(
         statements.UPSERT_REJECTIONS,
         {"site_id": site_ids, "code": codes, "reason": reasons, "count": counts, "now": now},

@@ -153,6 +153,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("site_id", "code", "reason", name=op.f("pk_gateway_rejections")),
     )
     op.create_table(
+        "hj212_bindings",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("mn", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("last_frame_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_real_time_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_aggregate_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_hj212_bindings_site_id")),
+        sa.PrimaryKeyConstraint("site_id", name=op.f("pk_hj212_bindings")),
+        sa.UniqueConstraint("mn", name=op.f("uq_hj212_bindings_mn")),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
