@@ -17,6 +17,8 @@ export function buildDevice(fields: Partial<Device> = {}): Device {
     state: 'stopped',
     stateSince: getTimeAgo(30),
     stateReportedAt: getTimeAgo(0),
+    lockout: null,
+    today: { runtimeS: 0, startCount: 0 },
     ...fields,
   };
 }

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 import pytest
 
@@ -62,3 +63,25 @@ async def test_runtime_is_clipped_to_the_range(measure_runtime):
     states = {-10: "stopped", -5: "running", 3: "stopped", 96: "running", 104: "stopped"}
 
     assert await measure_runtime(states) == (7, 1)
+
+
+async def test_runtime_is_split_at_local_midnight(clock, operator, station):
+    midnight = (
+        clock.get_time()
+        .astimezone(ZoneInfo("Asia/Shanghai"))
+        .replace(hour=0, minute=0, second=0, microsecond=0)
+    )
+    clock.set_time(midnight + 60 * MINUTE)
+    states = {-20: "stopped", -10: "running", 2: "stopped"}
+    await station.send_reports(
+        [build_state_report(midnight + minute * MINUTE, state) for minute, state in states.items()]
+    )
+
+    week = await operator.get_json(f"/devices/{station.device_id}/runtime")
+    device = await operator.get_json(f"/devices/{station.device_id}")
+
+    assert [(day["runtimeS"], day["startCount"]) for day in week["days"]] == [(0, 0)] * 5 + [
+        (600, 1),
+        (120, 0),
+    ]
+    assert device["today"] == {"runtimeS": 120, "startCount": 0}

@@ -19,6 +19,9 @@ class Device(Base):
         ),
         CheckConstraint("min_set <= max_set", name="ordered_limits"),
         CheckConstraint("(min_set IS NULL) = (max_set IS NULL)", name="paired_limits"),
+        CheckConstraint(
+            "num_nulls(lockout_user_id, lockout_at, lockout_reason) IN (0, 3)", name="whole_lockout"
+        ),
         {"postgresql_with": {"fillfactor": 70}},
     )
 
@@ -37,6 +40,9 @@ class Device(Base):
     state_reported_at: Mapped[datetime | None]
     # The start_at of the device's newest DeviceStateInterval.
     interval_start_at: Mapped[datetime | None]
+    lockout_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    lockout_at: Mapped[datetime | None]
+    lockout_reason: Mapped[str | None]
     archived_at: Mapped[datetime | None]
 
 

@@ -1,8 +1,11 @@
-from datetime import datetime
+from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from weirline.devices.models import DeviceKind, DeviceState
-from weirline.schemas import ApiModel, Code, Name, Number, Unit
+from weirline.schemas import ApiModel, Code, Name, Number, Unit, WithoutNul
 
 
 class DeviceCreate(ApiModel):
@@ -25,7 +28,31 @@ class DeviceUpdate(ApiModel):
     setpoint_unit: Unit | None = None
 
 
-class DeviceResponse(ApiModel):
+class LockoutRequest(ApiModel):
+    reason: Annotated[str, Field(min_length=1, max_length=2000), WithoutNul]
+
+
+class LockoutResponse(ApiModel):
+    user_id: UUID
+    user_name: str
+    reason: str
+    locked_at: datetime
+
+
+class RuntimeResponse(ApiModel):
+    runtime_s: int
+    start_count: int
+
+
+class DailyRuntime(RuntimeResponse):
+    date: date
+
+
+class WeeklyRuntimeResponse(RuntimeResponse):
+    days: list[DailyRuntime] = Field(description="Seven local days, ending with today.")
+
+
+class DeviceFields(ApiModel):
     id: UUID
     site_id: UUID
     code: str
@@ -38,3 +65,8 @@ class DeviceResponse(ApiModel):
     state: DeviceState
     state_since: datetime | None
     state_reported_at: datetime | None
+
+
+class DeviceResponse(DeviceFields):
+    lockout: LockoutResponse | None
+    today: RuntimeResponse

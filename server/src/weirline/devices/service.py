@@ -8,7 +8,7 @@ from weirline.alarms.models import Alarm
 from weirline.alarms.service import close_archived_alarms
 from weirline.database import translate_constraint_errors
 from weirline.devices.models import Device
-from weirline.devices.schemas import DeviceCreate, DeviceResponse, DeviceUpdate
+from weirline.devices.schemas import DeviceCreate, DeviceUpdate
 from weirline.errors import ApiError, ErrorType
 from weirline.points.models import Point
 from weirline.realtime.changes import publish_change
@@ -45,13 +45,6 @@ ERROR_BY_CONSTRAINT = {
         zh="最小值和最大值须同时填写或同时留空。",
     ),
 }
-
-
-async def list_site_devices(session: AsyncSession, site_id: UUID) -> list[DeviceResponse]:
-    devices = await session.scalars(
-        select(Device).filter_by(site_id=site_id, archived_at=None).order_by(Device.creation_index)
-    )
-    return [DeviceResponse.model_validate(device) for device in devices]
 
 
 async def get_device(session: AsyncSession, user: User, device_id: UUID) -> Device:

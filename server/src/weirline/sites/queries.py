@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.alarms.queries import OpenAlarmSummary, summarize_open_alarms
-from weirline.devices.service import list_site_devices
+from weirline.devices.queries import list_site_devices
 from weirline.pagination import Page, PageRequest, fetch_page
 from weirline.points.service import list_site_points
 from weirline.settings.service import get_settings
@@ -78,6 +78,6 @@ async def build_site_detail(session: AsyncSession, site: Site, now: datetime) ->
     [response] = await build_site_responses(session, [site], now)
     return SiteDetailResponse(
         **dict(response),
-        devices=await list_site_devices(session, site.id),
+        devices=await list_site_devices(session, site.id, now),
         points=await list_site_points(session, site.id),
     )

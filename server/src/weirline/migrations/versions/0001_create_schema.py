@@ -128,9 +128,17 @@ def upgrade() -> None:
         sa.Column("state_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("state_reported_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("interval_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lockout_user_id", sa.Uuid(), nullable=True),
+        sa.Column("lockout_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lockout_reason", sa.Text(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("(min_set IS NULL) = (max_set IS NULL)", name=op.f("ck_devices_paired_limits")),
         sa.CheckConstraint("min_set <= max_set", name=op.f("ck_devices_ordered_limits")),
+        sa.CheckConstraint(
+            "num_nulls(lockout_user_id, lockout_at, lockout_reason) IN (0, 3)",
+            name=op.f("ck_devices_whole_lockout"),
+        ),
+        sa.ForeignKeyConstraint(["lockout_user_id"], ["users.id"], name=op.f("fk_devices_lockout_user_id")),
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_devices_site_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
         postgresql_with={"fillfactor": 70},
@@ -226,6 +234,48 @@ def upgrade() -> None:
         "site_events",
         ["site_id", "occurred_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "commands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("value", sa.Double(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_cause", sa.Text(), nullable=True),
+        sa.Column("result_status", sa.Text(), nullable=True),
+        sa.Column("result_reason", sa.Text(), nullable=True),
+        sa.Column("result_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("(action = 'set') = (value IS NOT NULL)", name=op.f("ck_commands_value_for_set")),
+        sa.CheckConstraint(
+            "(status = 'pending') = (resolved_at IS NULL)", name=op.f("ck_commands_resolved_unless_pending")
+        ),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_commands_device_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_commands_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_commands_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_commands")),
+    )
+    op.create_index("ix_commands_history", "commands", ["device_id", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_commands_pending_site",
+        "commands",
+        ["site_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        "uq_commands_pending",
+        "commands",
+        ["device_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "device_state_intervals",
