@@ -7,6 +7,10 @@ import { countCharacters } from '../domain/text';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_PHONE_LENGTH = 40;
+const MAX_CODE_LENGTH = 64;
+const MAX_UNIT_LENGTH = 20;
 const MAX_MAGNITUDE = 1e15;
 
 export interface NumberRule {
@@ -68,5 +72,18 @@ export function createNumberSchema(t: TFunction, rule: NumberRule = {}): z.ZodTy
 /** Formats a stored number for a text field, without rounding and without an exponent. */
 export function formatNumberInput(value: number | null | undefined): string {
   const text = String(value ?? '');
-  return text.includes('e-') ? Number(value).toFixed(20).replace(/\.?0+$/, '') : text;
+  return text.includes('e-')
+    ? Number(value)
+        .toFixed(20)
+        .replace(/\.?0+$/, '')
+    : text;
+}
+
+/** The code under which a gateway reports a device or point. */
+export function createCodeSchema(t: TFunction): z.ZodString {
+  return createRequiredTextSchema(t, MAX_CODE_LENGTH);
+}
+
+export function createUnitSchema(t: TFunction): z.ZodString {
+  return createTextSchema(t, MAX_UNIT_LENGTH);
 }

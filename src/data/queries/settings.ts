@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getData } from '../api/client';
 import type { Schemas } from '../api/types';
@@ -21,5 +21,16 @@ export function useSupportContacts(): UseQueryResult<Schemas['SupportResponse']>
     queryKey: settingsKeys.support(serverUrl),
     queryFn: () => getData(api.GET('/support')),
     enabled: serverUrl !== '',
+  });
+}
+
+export function useUpdateSettings(): UseMutationResult<unknown, Error, Schemas['SettingsUpdate']> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: body => api.PATCH('/settings', { body }),
+    onSuccess() {
+      // Site statuses, stale values and reports all depend on the settings.
+      queryClient.invalidateQueries();
+    },
   });
 }

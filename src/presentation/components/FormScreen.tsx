@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../data/api/errors';
 import { useExitAfterSave } from '../hooks/useExitAfterSave';
 import { spacing } from '../theme/tokens';
+import { Button } from './Button';
 import { DiscardGuard } from './DiscardGuard';
 import type { HeaderProps } from './Header';
 import { ErrorNotice, Notice } from './Notice';
@@ -20,6 +21,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> extends Pr
   /** Leaves the screen. The default goes back. */
   onSaved?: (result: Result) => void;
   submitLabel?: string;
+  /** Keeps Save enabled while offline, for a form that saves to the phone. */
+  worksOffline?: boolean;
 }
 
 /** A scrolling form with a pinned Save button, inline refusals and a question before edits are discarded. */
@@ -28,6 +31,7 @@ export function FormScreen<Values extends FieldValues, Output extends object, Re
   save,
   onSaved,
   submitLabel,
+  worksOffline,
   children,
   ...headerProps
 }: FormScreenProps<Values, Output, Result>): ReactNode {
@@ -36,6 +40,7 @@ export function FormScreen<Values extends FieldValues, Output extends object, Re
   const { dirtyFields, errors, isSubmitting } = useFormState({ control: form.control });
   const { isSaved, scheduleExit } = useExitAfterSave();
   const [formError, setFormError] = useState<unknown>(null);
+  const SaveButton = worksOffline ? Button : SubmitButton;
 
   function showError(error: unknown): void {
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
@@ -68,7 +73,8 @@ export function FormScreen<Values extends FieldValues, Output extends object, Re
           ) : (
             <ErrorNotice error={formError} />
           )}
-          <SubmitButton
+          <SaveButton
+            size="large"
             label={submitLabel ?? t('common.save')}
             isLoading={isSubmitting || isSaved}
             onPress={form.handleSubmit(saveValues)}

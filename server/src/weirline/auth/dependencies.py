@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from weirline.audit.recording import set_audit_actor
 from weirline.auth.models import AuthSession
 from weirline.auth.sessions import authenticate_token, record_session_use
 from weirline.dependencies import Context, Now, Session
@@ -24,6 +25,7 @@ async def authenticate_request(
         raise ApiError(UNAUTHENTICATED)
     secret_key = context.config.secret_key
     auth_session, user = await authenticate_token(session, secret_key, credentials.credentials, now)
+    set_audit_actor(session, user.id, now)
     yield auth_session, user
     # The session row is locked last: deactivation deletes it while holding the lock on the user.
     await record_session_use(session, auth_session, now)

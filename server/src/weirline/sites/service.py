@@ -41,4 +41,6 @@ async def rotate_gateway_key(session: AsyncSession, admin: User, site_id: UUID) 
     site = await get_site(session, admin, site_id, lock=True)
     key = generate_gateway_key()
     site.gateway_key_hash = hash_gateway_key(key)
+    # Ends the long polls that hold the previous key.
+    publish_change(session, "site", [site.id])
     return key

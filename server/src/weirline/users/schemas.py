@@ -36,6 +36,10 @@ class UserUpdate(ApiModel):
     active: bool | None = None
 
 
+class UserSitesUpdate(ApiModel):
+    site_ids: list[UUID] = Field(max_length=5000)
+
+
 class Preferences(ApiModel):
     language: Language
     notifications_enabled: bool

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -11,6 +12,7 @@ from weirline.pagination import Page, PageRequest, fetch_page
 from weirline.realtime.changes import publish_change
 from weirline.schemas import apply_patch
 from weirline.sites.assignments import remove_user_assignments
+from weirline.tracks.service import finish_recording_track
 from weirline.users.models import User
 from weirline.users.schemas import UserCreate, UserResponse, UserUpdate
 
@@ -73,7 +75,7 @@ async def create_user(session: AsyncSession, fields: UserCreate) -> User:
     return user
 
 
-async def update_user(session: AsyncSession, user_id: UUID, patch: UserUpdate) -> User:
+async def update_user(session: AsyncSession, user_id: UUID, patch: UserUpdate, now: datetime) -> User:
     # Locking the admins stops two of them from demoting each other at the same time. The target is
     # locked by the same statement, because every transaction must lock users in ID order.
     locked_users = await session.scalars(
@@ -94,12 +96,13 @@ async def update_user(session: AsyncSession, user_id: UUID, patch: UserUpdate) -
         # Support may have seen an operator's code, which must not give access as an admin.
         await revoke_user_codes(session, user.id)
     if changes.get("active") is False:
-        await revoke_access(session, user)
+        await revoke_access(session, user, now)
     publish_change(session, "access", [user.id])
     return user
 
 
-async def revoke_access(session: AsyncSession, user: User) -> None:
+async def revoke_access(session: AsyncSession, user: User, now: datetime) -> None:
     user.push_token = None
     await revoke_user_sessions(session, user.id)
     await remove_user_assignments(session, user.id)
+    await finish_recording_track(session, user.id, now)

@@ -1,6 +1,7 @@
 export { admin } from './admin';
 export { alarms } from './alarms';
 export { analysis } from './analysis';
+export { audit } from './audit';
 export { common } from './common';
 export { control } from './control';
 export { documents } from './documents';

@@ -1,0 +1,98 @@
+import { defineResource } from '../defineResource';
+
+export const audit = defineResource({
+  en: {
+    search: 'Search by person, site or item',
+    subjectFilter: 'Kind of change',
+    allSubjects: 'All changes',
+    emptyTitle: 'No changes yet',
+    emptyDescription: 'Changes to sites, devices, limits, users and settings appear here.',
+    notSet: 'Not set',
+    yes: 'Yes',
+    no: 'No',
+    secret: 'Not recorded',
+    subjects: {
+      site: { label: 'Sites', created: 'Site created', updated: 'Site changed', deleted: 'Site deleted' },
+      device: {
+        label: 'Devices',
+        created: 'Device added',
+        updated: 'Device changed',
+        deleted: 'Device deleted',
+      },
+      point: {
+        label: 'Points and limits',
+        created: 'Point added',
+        updated: 'Point changed',
+        deleted: 'Point deleted',
+      },
+      user: { label: 'Users', created: 'User added', updated: 'User changed', deleted: 'User removed' },
+      assignment: {
+        label: 'Assignments',
+        created: 'Operator assigned',
+        updated: 'Assignment changed',
+        deleted: 'Operator unassigned',
+      },
+      gateway_key: {
+        label: 'Gateway keys',
+        created: 'Gateway key created',
+        updated: 'Gateway key rotated',
+        deleted: 'Gateway key revoked',
+      },
+      hj212_binding: {
+        label: 'HJ 212 loggers',
+        created: 'HJ 212 logger bound',
+        updated: 'HJ 212 logger changed',
+        deleted: 'HJ 212 logger unbound',
+      },
+      lockout: {
+        label: 'Lockouts',
+        created: 'Device locked out',
+        updated: 'Lockout changed',
+        deleted: 'Lockout released',
+      },
+      settings: {
+        label: 'Settings',
+        created: 'Settings created',
+        updated: 'Settings changed',
+        deleted: 'Settings removed',
+      },
+    },
+  },
+  zh: {
+    search: '按人员、站点或对象搜索',
+    subjectFilter: '变更类别',
+    allSubjects: '全部变更',
+    emptyTitle: '暂无变更记录',
+    emptyDescription: '站点、设备、限值、用户和设置的变更会显示在这里。',
+    notSet: '未设置',
+    yes: '是',
+    no: '否',
+    secret: '不予记录',
+    subjects: {
+      site: { label: '站点', created: '新建站点', updated: '修改站点', deleted: '删除站点' },
+      device: { label: '设备', created: '添加设备', updated: '修改设备', deleted: '删除设备' },
+      point: { label: '测点与限值', created: '添加测点', updated: '修改测点', deleted: '删除测点' },
+      user: { label: '用户', created: '添加用户', updated: '修改用户', deleted: '移除用户' },
+      assignment: { label: '站点分配', created: '分配运维员', updated: '调整分配', deleted: '取消分配' },
+      gateway_key: {
+        label: '网关密钥',
+        created: '生成网关密钥',
+        updated: '更换网关密钥',
+        deleted: '注销网关密钥',
+      },
+      hj212_binding: {
+        label: 'HJ 212 数采仪',
+        created: '绑定 HJ 212 数采仪',
+        updated: '修改 HJ 212 数采仪',
+        deleted: '解绑 HJ 212 数采仪',
+      },
+      lockout: { label: '挂牌锁定', created: '挂牌锁定设备', updated: '修改挂牌', deleted: '解除挂牌' },
+      settings: {
+        label: '系统设置',
+        created: '创建系统设置',
+        updated: '修改系统设置',
+        deleted: '移除系统设置',
+      },
+    },
+  },
+});

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { usePublishAnnouncement } from '../../../data/queries/announcements';
+import { EmptyState } from '../../components/EmptyState';
+import { FormScreen } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { FormTextField } from '../../components/TextField';
+import { createNameSchema, createRequiredTextSchema, MAX_NOTE_LENGTH } from '../../formSchemas';
+import type { ScreenProps } from '../../navigation/types';
+
+export function AnnouncementScreen({ navigation }: ScreenProps<'Announcement'>): ReactNode {
+  const { t } = useTranslation();
+  const publishAnnouncement = usePublishAnnouncement();
+  const [recipientCount, setRecipientCount] = useState<number | null>(null);
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({ title: createNameSchema(t), body: createRequiredTextSchema(t, MAX_NOTE_LENGTH) }),
+    ),
+    defaultValues: { title: '', body: '' },
+  });
+  const title = t('admin.links.Announcement.title');
+  if (recipientCount !== null) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="check"
+          tone="success"
+          title={t('admin.announcement.sentTitle')}
+          description={t('admin.announcement.sentDescription', { count: recipientCount })}
+          action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t('admin.announcement.send')}
+      save={values => publishAnnouncement.mutateAsync(values)}
+      onSaved={result => setRecipientCount(result.recipientCount)}
+    >
+      <Notice tone="primary" icon="campaign" message={t('admin.announcement.audience')} />
+      <FormTextField control={form.control} name="title" label={t('admin.announcement.heading')} />
+      <FormTextField control={form.control} name="body" label={t('admin.announcement.body')} multiline />
+    </FormScreen>
+  );
+}
