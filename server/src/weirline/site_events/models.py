@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from weirline.database import Base, UuidPrimaryKey
 
 EventType = Literal["inspection", "repair", "cleaning", "other"]
+
+EDIT_WINDOW = timedelta(hours=24)
 
 
 class SiteEvent(Base):
@@ -32,3 +34,7 @@ class SiteEvent(Base):
     occurred_at: Mapped[datetime]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
+
+    @property
+    def editable_until(self) -> datetime:
+        return self.created_at + EDIT_WINDOW

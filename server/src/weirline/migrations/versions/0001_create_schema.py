@@ -311,6 +311,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", "start_at", name=op.f("pk_device_state_intervals")),
     )
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("file_path", sa.Text(), nullable=False),
+        sa.Column("thumbnail_path", sa.Text(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["site_events.id"], name=op.f("fk_photos_event_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_event_id"), "photos", ["event_id"], unique=False)
+    op.create_index(
+        "ix_photos_unattached",
+        "photos",
+        ["uploaded_at"],
+        unique=False,
+        postgresql_where=sa.text("event_id IS NULL"),
+    )
+    op.create_table(
         "points",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("series_id", sa.Integer(), sa.Identity(always=False), nullable=False),
