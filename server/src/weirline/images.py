@@ -51,9 +51,9 @@ def reencode_image(source: BinaryIO) -> SanitizedImage:
                 raise ApiError(TOO_MANY_PIXELS)
             # Phone cameras write JPEG files with several frames, which Pillow names MPO.
             image_format = "JPEG" if image.format == "MPO" else str(image.format)
-            ImageOps.exif_transpose(image, in_place=True)
-            image.info = {key: value for key, value in image.info.items() if key == "transparency"}
-            image.save(content, image_format, quality=QUALITY)
+            upright = ImageOps.exif_transpose(image)
+            upright.info = {key: value for key, value in upright.info.items() if key == "transparency"}
+            upright.save(content, image_format, quality=QUALITY)
     except UnidentifiedImageError as error:
         raise ApiError(UNSUPPORTED_IMAGE) from error
     except Image.DecompressionBombError as error:

@@ -1,3 +1,48 @@
-from fastapi import APIRouter
+import asyncio
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["site_imports"])
+from fastapi import APIRouter, Query, Response, UploadFile
+
+from weirline.auth.dependencies import Admin, ReaderLanguage
+from weirline.dependencies import Now, Session
+from weirline.site_imports import copying, service
+from weirline.site_imports.schemas import SiteCopy, SiteImportResponse
+from weirline.site_imports.template import build_template
+from weirline.sites.queries import build_site_detail
+from weirline.sites.schemas import SiteDetailResponse
+from weirline.uploads import AdminUploadRoute
+
+XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+
+router = APIRouter(tags=["site imports"], route_class=AdminUploadRoute)
+
+
+@router.post("/site-imports")
+async def import_sites(
+    session: Session,
+    admin: Admin,
+    language: ReaderLanguage,
+    file: UploadFile,
+    is_dry_run: Annotated[bool, Query(alias="dryRun")] = False,
+) -> SiteImportResponse:
+    """A dry run lists the errors and writes nothing. Otherwise any error is a 422 and nothing is written."""
+    return await service.import_sites(session, await file.read(), language, is_dry_run=is_dry_run)
+
+
+@router.get("/site-imports/template", response_class=Response)
+async def download_import_template(admin: Admin, language: ReaderLanguage) -> Response:
+    headers = {
+        "Content-Disposition": 'attachment; filename="sites.xlsx"',
+        "X-Content-Type-Options": "nosniff",
+    }
+    return Response(await asyncio.to_thread(build_template, language), media_type=XLSX_MIME, headers=headers)
+
+
+@router.post("/sites/{site_id}/copies", status_code=201)
+async def copy_site(
+    session: Session, admin: Admin, now: Now, site_id: UUID, body: SiteCopy
+) -> SiteDetailResponse:
+    """Copies the devices and points, but no readings, operators, documents or gateway credentials."""
+    site = await copying.copy_site(session, admin, site_id, body)
+    return await build_site_detail(session, site, now)
