@@ -12,7 +12,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactNode {
   const { queryClient } = useServices();
   function restartScreens(): void {
     // Cached data may be the cause. The upload queue and the track recorder are separate from it.
-    queryClient.clear();
+    queryClient.resetQueries();
     onRestart();
   }
   return (
