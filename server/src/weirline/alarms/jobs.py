@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.alarms.evaluation import AlarmChanges, AlarmRecord
 from weirline.alarms.persistence import load_open_alarms, save_alarm_changes
+from weirline.alarms.stale_points import open_stale_alarms
 from weirline.context import AppContext
 from weirline.realtime.changes import publish_change
 from weirline.scheduler import Job
@@ -42,5 +43,6 @@ async def update_offline_alarms(context: AppContext, session: AsyncSession) -> N
 
 
 OFFLINE_ALARM_JOB = Job(update_offline_alarms, interval_s=3)
+STALE_ALARM_JOB = Job(open_stale_alarms, interval_s=5)
 
-JOBS = [OFFLINE_ALARM_JOB]
+JOBS = [OFFLINE_ALARM_JOB, STALE_ALARM_JOB]

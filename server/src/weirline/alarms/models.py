@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from weirline.database import Base, UuidPrimaryKey
@@ -31,6 +31,7 @@ class Alarm(Base):
             "ix_alarms_site_history", "site_id", "closed_at", postgresql_where=text("closed_at IS NOT NULL")
         ),
         Index(None, "start_at"),
+        Index("ix_alarms_stale_history", "point_id", "start_at", postgresql_where=text("kind = 'offline'")),
         CheckConstraint("(status = 'closed') = (closed_at IS NOT NULL)", name="closed_has_time"),
     )
 
@@ -48,6 +49,8 @@ class Alarm(Base):
     start_at: Mapped[datetime]
     # When a warning became critical.
     upgraded_at: Mapped[datetime | None]
+    # upgraded_at is on the gateway's clock, so comparing it with ack_at cannot establish this order.
+    is_upgraded_after_ack: Mapped[bool] = mapped_column(server_default=false())
     ack_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     ack_at: Mapped[datetime | None]
     closed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

@@ -19,7 +19,9 @@ SELECT_OPEN_ALARMS = text("""
 UPDATE_ALARMS = text("""
     UPDATE alarms SET level = new.level, value = new.value, threshold = new.threshold,
         upgraded_at = new.upgraded_at, closed_at = new.closed_at, close_note = new.close_note,
-        status = CASE WHEN new.closed_at IS NULL THEN status ELSE 'closed' END
+        status = CASE WHEN new.closed_at IS NULL THEN status ELSE 'closed' END,
+        is_upgraded_after_ack = is_upgraded_after_ack
+            OR (status = 'acknowledged' AND alarms.level <> new.level)
     FROM unnest(
         CAST(:id AS uuid[]), CAST(:level AS text[]), CAST(:value AS float8[]), CAST(:threshold AS float8[]),
         CAST(:upgraded_at AS timestamptz[]), CAST(:closed_at AS timestamptz[]), CAST(:close_note AS text[])
