@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Alarm } from '../../../data/api/types';
-import { useCurrentUser } from '../../../data/ServicesContext';
+import { type AlarmMailSummary, useAlarmMails } from '../../../data/queries/escalation';
+import { useCurrentUser, useIsOnline } from '../../../data/ServicesContext';
 import { formatQuantity } from '../../../domain/numbers';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/timeFormat';
@@ -25,8 +27,29 @@ interface TimelineEntry {
   detail?: string | null;
 }
 
-function listTimelineEntries(t: TFunction, alarm: Alarm, currentUserId: string): TimelineEntry[] {
-  const laterEntries: TimelineEntry[] = [];
+function buildMailEntry(t: TFunction, summary: AlarmMailSummary): TimelineEntry {
+  const { reason, at, sentCount, recipientNames, pendingNames } = summary;
+  const joinNames = (names: string[]): string => names.join(t('escalation.timeline.nameSeparator'));
+  const lines = [
+    sentCount > 0 && t('escalation.timeline.sentTo', { count: sentCount, names: joinNames(recipientNames) }),
+    pendingNames.length > 0 && t('escalation.timeline.pendingFor', { names: joinNames(pendingNames) }),
+  ];
+  return {
+    at,
+    icon: sentCount > 0 ? 'mail' : 'schedule-send',
+    tone: 'neutral',
+    title: t(`escalation.timeline.${reason}`),
+    detail: lines.filter(Boolean).join('\n'),
+  };
+}
+
+function listTimelineEntries(
+  t: TFunction,
+  alarm: Alarm,
+  mails: AlarmMailSummary[],
+  currentUserId: string,
+): TimelineEntry[] {
+  const laterEntries = mails.map(summary => buildMailEntry(t, summary));
   if (alarm.upgradedAt) {
     laterEntries.push({
       at: alarm.upgradedAt,
@@ -69,36 +92,48 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
-  const entries = listTimelineEntries(t, alarm, useCurrentUser().id);
+  const isOnline = useIsOnline();
+  const mailsQuery = useAlarmMails(alarm.id);
+  const entries = listTimelineEntries(t, alarm, mailsQuery.data ?? [], useCurrentUser().id);
   return (
-    <Card>
-      {entries.map((entry, index) => {
-        const isLast = index === entries.length - 1;
-        return (
-          <Row key={index} gap={COMPACT_SPACING} align="stretch">
-            <Column align="center">
-              <IconTile icon={entry.icon} tone={entry.tone} size={28} shape="circle" />
-              {!isLast && <View style={styles.connector} />}
-            </Column>
-            <Column fill style={[styles.entry, !isLast && styles.spacedEntry]}>
-              <Row align="baseline">
-                <Text weight="500" style={styles.title}>
-                  {entry.title}
-                </Text>
-                <Text size="small" color="text3">
-                  {formatTime(t, entry.at, now)}
-                </Text>
-              </Row>
-              {entry.detail ? (
-                <Text selectable size="small" color="text2">
-                  {entry.detail}
-                </Text>
-              ) : null}
-            </Column>
-          </Row>
-        );
-      })}
-    </Card>
+    <>
+      <Card>
+        {entries.map((entry, index) => {
+          const isLast = index === entries.length - 1;
+          return (
+            <Row key={index} gap={COMPACT_SPACING} align="stretch">
+              <Column align="center">
+                <IconTile icon={entry.icon} tone={entry.tone} size={28} shape="circle" />
+                {!isLast && <View style={styles.connector} />}
+              </Column>
+              <Column fill style={[styles.entry, !isLast && styles.spacedEntry]}>
+                <Row align="baseline">
+                  <Text weight="500" style={styles.title}>
+                    {entry.title}
+                  </Text>
+                  <Text size="small" color="text3">
+                    {formatTime(t, entry.at, now)}
+                  </Text>
+                </Row>
+                {entry.detail ? (
+                  <Text selectable size="small" color="text2">
+                    {entry.detail}
+                  </Text>
+                ) : null}
+              </Column>
+            </Row>
+          );
+        })}
+      </Card>
+      {isOnline && mailsQuery.isError && (
+        <Notice
+          tone="danger"
+          message={t('escalation.timeline.loadFailed')}
+          actionLabel={t('common.retry')}
+          onPress={() => mailsQuery.refetch()}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,10 +1,10 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import type { ScreenMap } from '../../navigation/types';
+import { MailDeliveryScreen } from './MailDeliveryScreen';
 
 export type EscalationRoutes = {
   MailDelivery: undefined;
 };
 
 export const escalationScreens: ScreenMap<EscalationRoutes> = {
-  MailDelivery: PendingScreen,
+  MailDelivery: MailDeliveryScreen,
 };

@@ -212,6 +212,37 @@ def upgrade() -> None:
         sa.UniqueConstraint("mn", name=op.f("uq_hj212_bindings_mn")),
     )
     op.create_table(
+        "mail_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("alarm_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mail_deliveries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_mail_deliveries_created_at_id"), "mail_deliveries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_mail_deliveries_user_id_attempted_at"),
+        "mail_deliveries",
+        ["user_id", "attempted_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_mail_deliveries_retrying",
+        "mail_deliveries",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'retrying'"),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -395,6 +426,7 @@ def upgrade() -> None:
         sa.Column("threshold", sa.Double(), nullable=True),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("upgraded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_upgraded_after_ack", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("ack_by", sa.Uuid(), nullable=True),
         sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_by", sa.Uuid(), nullable=True),
@@ -427,6 +459,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("closed_at IS NOT NULL"),
     )
+    op.create_index(
+        "ix_alarms_stale_history",
+        "alarms",
+        ["point_id", "start_at"],
+        unique=False,
+        postgresql_where=sa.text("kind = 'offline'"),
+    )
     op.create_index(op.f("ix_alarms_start_at"), "alarms", ["start_at"], unique=False)
     op.create_index(
         "uq_alarms_open_fault",
@@ -455,5 +494,33 @@ def upgrade() -> None:
         ["point_id"],
         unique=True,
         postgresql_where=sa.text("closed_at IS NULL AND kind IN ('high', 'low')"),
+    )
+    op.create_table(
+        "alarm_escalations",
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["alarm_id"], ["alarms.id"], name=op.f("fk_alarm_escalations_alarm_id")),
+        sa.PrimaryKeyConstraint("alarm_id", "reason", name=op.f("pk_alarm_escalations")),
+    )
+    op.create_table(
+        "alarm_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["alarm_id"], ["alarms.id"], name=op.f("fk_alarm_mails_alarm_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_alarm_mails_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarm_mails")),
+    )
+    op.create_index(op.f("ix_alarm_mails_alarm_id"), "alarm_mails", ["alarm_id"], unique=False)
+    op.create_index(
+        "uq_alarm_mails_pending",
+        "alarm_mails",
+        ["user_id", "alarm_id", "reason"],
+        unique=True,
+        postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.execute("INSERT INTO settings DEFAULT VALUES")

@@ -1,0 +1,32 @@
+import type { Point, SiteDetail } from '../../../data/api/types';
+
+export const KEY_PLACEHOLDER = 'YOUR_KEY';
+
+export function getReportUrl(serverUrl: string): string {
+  return `${serverUrl}/gateway/reports`;
+}
+
+/** The last reading, or else a value within the limits, so that trying the example raises no alarm. */
+function getExampleValue(point: Point): number {
+  return point.lastValue ?? point.low ?? Math.min(point.high ?? 0, 0);
+}
+
+function quoteShellArgument(argument: string): string {
+  return `'${argument.split("'").join("'\\''")}'`;
+}
+
+/** Returns a curl command that reports every point and device of `site`. */
+export function buildExampleRequest(serverUrl: string, site: SiteDetail, key: string): string {
+  const report = {
+    readings: Object.fromEntries(site.points.map(point => [point.code, getExampleValue(point)])),
+    deviceStates: Object.fromEntries(
+      site.devices.map(device => [device.code, device.state === 'unknown' ? 'stopped' : device.state]),
+    ),
+  };
+  return [
+    `curl ${quoteShellArgument(getReportUrl(serverUrl))}`,
+    `-H 'Authorization: Bearer ${key}'`,
+    `-H 'Content-Type: application/json'`,
+    `-d ${quoteShellArgument(JSON.stringify(report, null, 2))}`,
+  ].join(' \\\n  ');
+}
