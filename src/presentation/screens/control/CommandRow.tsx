@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Command } from '../../../data/queries/commands';
+import { ListRow, RowGroup } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
+import { useNow } from '../../hooks/useNow';
+import { formatTime } from '../../i18n/timeFormat';
+import { ACTION_ICONS, describeProblem, getCommandTitle, STATUS_TONES } from './appearance';
+
+export function CommandRow({ command }: { command: Command }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const sender = `${command.userName} · ${formatTime(t, command.createdAt, now)}`;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ACTION_ICONS[command.action]}
+        title={getCommandTitle(t, command)}
+        subtitle={[sender, ...describeProblem(t, command, now)].join('\n')}
+        trailing={
+          <Pill tone={STATUS_TONES[command.status]} label={t(`control.statuses.${command.status}`)} />
+        }
+      />
+    </RowGroup>
+  );
+}
