@@ -1,12 +1,15 @@
-from collections.abc import Callable
-from dataclasses import dataclass
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Literal
 
 from dev.county.signals import Signals, interpolate
 from weirline.devices.models import DeviceKind, DeviceState
+from weirline.hj212.schemas import Hj212Credentials
 from weirline.ingestion.reports import Report
 from weirline.sites.models import SiteType
+
+NOMINAL_FREQUENCY_HZ = 50
 
 Scenario = Literal[
     "normal",
@@ -48,6 +51,16 @@ class Condition:
     scenario: Scenario
     # From 0 (normal readings) to 1 (the scenario's full effect).
     severity: float = 1.0
+    # What remote commands changed, by device code. Other devices follow their automatic control.
+    run_overrides: Mapping[str, bool] = field(default_factory=dict)
+    setpoints: Mapping[str, float] = field(default_factory=dict)
+
+    def is_running(self, device_code: str, is_running_automatically: bool) -> bool:
+        return self.run_overrides.get(device_code, is_running_automatically)
+
+    def get_speed_ratio(self, device_code: str) -> float:
+        """Return the commanded drive frequency relative to the nominal one."""
+        return self.setpoints.get(device_code, NOMINAL_FREQUENCY_HZ) / NOMINAL_FREQUENCY_HZ
 
     def adjust_value(self, scenario: Scenario, normal_value: float, abnormal_value: float) -> float:
         """Move `normal_value` toward `abnormal_value` if `scenario` is the current one."""
@@ -78,6 +91,8 @@ class SiteDefinition:
     address_text: str
     # The scenario in which the seeded history ends and the simulator starts.
     initial_scenario: Scenario = "normal"
+    # Set for a site that reports over HJ 212 instead of HTTP.
+    hj212_credentials: Hj212Credentials | None = None
 
     @property
     def gateway_key(self) -> str:

@@ -10,8 +10,11 @@ def simulate_pump_room(signals: Signals, condition: Condition) -> Report:
     has_fault = condition.scenario in ("pump_fault", "pump_fault_high_level")
     is_level_high = condition.scenario in ("high_level", "pump_fault_high_level")
     is_pumping = cycle.is_running or is_level_high
-    is_pump1_running = is_pumping and not has_fault and cycle.index % 2 == 0
-    is_pump2_running = is_pumping and not is_pump1_running
+    is_pump1_on_duty = not has_fault and cycle.index % 2 == 0
+    is_pump1_running = condition.is_running("pump1", is_pumping and is_pump1_on_duty) and not has_fault
+    is_pump2_running = condition.is_running("pump2", is_pumping and not is_pump1_on_duty)
+    pump1_speed = 1.0 if is_pump1_running else 0.0
+    pump2_speed = condition.get_speed_ratio("pump2") if is_pump2_running else 0.0
 
     level = interpolate(1.5, 3.5, cycle.fill_ratio)
     if is_level_high:
@@ -20,17 +23,17 @@ def simulate_pump_room(signals: Signals, condition: Condition) -> Report:
     # A higher level reduces the static head, which increases flow and motor current.
     outflow = 36 + 1.6 * level + signals.compute_variation("outflow", drift=2, noise=0.6)
     current = 7.6 + 0.09 * outflow + signals.compute_variation("current", drift=0.3, noise=0.1)
-    pressure = 0.21 if is_pumping else 0.12
+    pressure = interpolate(0.12, 0.21, max(pump1_speed, pump2_speed))
     pressure += signals.compute_variation("pressure", drift=0.008, noise=0.003)
 
     fan_cycle = signals.compute_timer_cycle("fan", period_s=6 * HOUR_S, duty_ratio=0.1)
     return Report(
         readings={
             "level": level,
-            "outflow": outflow if is_pumping else 0.0,
+            "outflow": outflow * (pump1_speed + pump2_speed),
             "pressure": pressure,
-            "pump1_current": current if is_pump1_running else 0.0,
-            "pump2_current": current if is_pump2_running else 0.0,
+            "pump1_current": current * pump1_speed,
+            "pump2_current": current * pump2_speed,
         },
         device_states={
             "pump1": get_device_state(is_pump1_running, has_fault=has_fault),

@@ -4,6 +4,7 @@ from dev.county.definitions import SiteDefinition
 from dev.county.pump_room import PUMP_ROOM
 from dev.county.wastewater_station import HJ212_STATION, WASTEWATER_STATION
 from dev.county.water_supply import WATER_SUPPLY
+from weirline.hj212.schemas import Hj212Credentials
 
 SITES = (
     SiteDefinition(
@@ -40,7 +41,15 @@ SITES = (
     SiteDefinition(
         "chayuan", "茶园村污水站", WASTEWATER_STATION, 30.5419, 119.5473, "上墅乡茶园村溪南 27 号"
     ),
-    SiteDefinition("shuangxi", "双溪污水处理站", HJ212_STATION, 30.6176, 119.5689, "孝丰镇双溪路 9 号"),
+    SiteDefinition(
+        "shuangxi",
+        "双溪污水处理站",
+        HJ212_STATION,
+        30.6176,
+        119.5689,
+        "孝丰镇双溪路 9 号",
+        hj212_credentials=Hj212Credentials(mn="330523000000000000000009", password="123456"),
+    ),
     SiteDefinition(
         "huayuan", "花园小区供水站", WATER_SUPPLY, 30.6305, 119.6742, "昌硕街道花园小区 6 幢地下室"
     ),

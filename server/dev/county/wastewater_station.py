@@ -14,11 +14,15 @@ def simulate_station(signals: Signals, condition: Condition) -> Report:
     tank = signals.compute_flow_cycle("tank", nominal_period_s=4 * HOUR_S, mean_duty_ratio=0.45)
     aeration = signals.compute_timer_cycle("aeration", period_s=3 * HOUR_S, duty_ratio=0.65)
     has_fault = condition.scenario == "pump_fault"
-    is_pumping = (tank.is_running or condition.scenario == "high_level") and not has_fault
+    is_pumping = condition.is_running("lift_pump", tank.is_running or condition.scenario == "high_level")
+    is_pumping = is_pumping and not has_fault
+    is_aerating = condition.is_running("blower", aeration.is_running or condition.scenario == "low_oxygen")
 
     level = condition.adjust_value("high_level", interpolate(1.4, 2.6, tank.fill_ratio), 4.45)
     # Oxygen saturates during aeration, and is consumed while the blower is stopped.
     oxygen = interpolate(3.6, 1.9, aeration.fill_ratio**2)
+    if "blower" in condition.run_overrides or "blower" in condition.setpoints:
+        oxygen = interpolate(1.5, 3.6, condition.get_speed_ratio("blower") if is_aerating else 0)
     oxygen += signals.compute_variation("oxygen", drift=0.4, noise=0.03)
     oxygen_deficit = 0.88 + signals.compute_variation("oxygen_deficit", drift=0.04, noise=0.015)
     ph = condition.adjust_value("high_ph", 7.3 - 0.1 * aeration.fill_ratio, 9.5)
@@ -36,8 +40,8 @@ def simulate_station(signals: Signals, condition: Condition) -> Report:
         },
         device_states={
             "lift_pump": get_device_state(is_pumping, has_fault=has_fault),
-            "blower": get_device_state(aeration.is_running or condition.scenario == "low_oxygen"),
-            "dosing_pump": get_device_state(is_pumping),
+            "blower": get_device_state(is_aerating),
+            "dosing_pump": get_device_state(condition.is_running("dosing_pump", is_pumping)),
             "flow_meter": "running",
         },
     )

@@ -8,6 +8,7 @@ from dev.fakes import AdjustableClock, RecordingMailSender
 from dev.seed.commands import seed_commands
 from dev.seed.documents import seed_documents
 from dev.seed.history import seed_history
+from dev.seed.hj212 import seed_hj212_bindings
 from dev.seed.messages import mark_old_messages_read
 from dev.seed.site_events import seed_site_events
 from dev.seed.sites import seed_sites
@@ -34,6 +35,7 @@ async def seed_database(config: Config, history_day_count: int = 30) -> None:
             users = await seed_users(session)
             await seed_support_contacts(session)
             sites = await seed_sites(session, users, start_at)
+            await seed_hj212_bindings(context, session, sites)
             await seed_history(context, clock, session, sites, start_at, now)
             await seed_commands(context, session, users, now)
             await seed_documents(context, session, users, now)
