@@ -1,8 +1,12 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { createApp } from '../../src/App';
-import { createFakeAdapters } from '../fakes/fakeAdapters';
+import type { RealtimeEvent } from '../../src/data/realtime/events';
+import type { KeyValueStorage, PlatformAdapters } from '../../src/domain/platform';
+import { createFakeAdapters, type FakeControls } from '../fakes/fakeAdapters';
 import { createMemoryStorage } from '../fakes/storage';
+import { InMemoryRealtime } from '../inMemoryServer/InMemoryRealtime';
 import type { InMemoryServer } from '../inMemoryServer/InMemoryServer';
 
 /** Moves the fake clock, and renders what its timers cause. */
@@ -12,20 +16,62 @@ export async function advanceTime(durationMs: number) {
 
 export const user = userEvent.setup({ advanceTimers: advanceTime });
 
-/** Renders the whole app against `server`. Pass an earlier `storage` to simulate a restart. */
+let stopController = new AbortController();
+
+/** Stops the services of the rendered app, as the end of its process would. */
+function stopServices() {
+  stopController.abort();
+  stopController = new AbortController();
+}
+
+afterEach(stopServices);
+
+interface RenderOptions {
+  isSignedIn?: boolean;
+  languageTag?: string;
+  storage?: KeyValueStorage;
+  /** Arranges the phone before the app starts. */
+  prepare?: (phone: {
+    adapters: PlatformAdapters;
+    controls: FakeControls;
+    realtime: InMemoryRealtime;
+  }) => void;
+}
+
+/**
+ * Renders the whole app against `server`. Pass an earlier `storage` to simulate a restart, which ends the
+ * earlier app's services. `screen.unmount()` alone leaves them running, as on Android.
+ */
 export async function renderApp(
   server: InMemoryServer,
-  { isSignedIn = true, languageTag = 'en', storage = createMemoryStorage() } = {},
+  { isSignedIn = true, languageTag = 'en', storage = createMemoryStorage(), prepare }: RenderOptions = {},
 ) {
-  const { adapters, controls } = createFakeAdapters({ fetch: server.fetch, languageTag, storage });
+  stopServices();
+  focusManager.setFocused(true);
+  const realtime = new InMemoryRealtime();
+  const environment = {
+    fetch: server.fetch,
+    createWebSocket: realtime.createWebSocket,
+    languageTag,
+    storage,
+  };
+  const { adapters, controls } = createFakeAdapters(environment);
   if (isSignedIn) {
     await adapters.tokenStorage.setToken(server.token);
     await storage.setItem('user', JSON.stringify(server.user));
   }
-  const App = createApp(adapters, { defaultServerUrl: 'https://weirline.test', allowsHttp: false });
+  prepare?.({ adapters, controls, realtime });
+  const config = { defaultServerUrl: 'https://weirline.test', allowsHttp: false };
+  const App = createApp(adapters, config, stopController.signal);
   render(<App />);
   await screen.findAllByRole('heading');
-  return { adapters, controls, storage };
+  return { App, adapters, controls, realtime, storage };
+}
+
+/** Sends `event` over the WebSocket, and renders its effects. */
+export async function sendEvent(realtime: InMemoryRealtime, event: RealtimeEvent) {
+  await act(async () => realtime.sendEvent(event));
+  await advanceTime(10);
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -1,13 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { AppConfig, PlatformAdapters, Unsubscribe } from '../domain/platform';
+import { startAccountSync } from './accountSync';
 import { type ApiClient, createApiClient } from './api/client';
 import type { Language } from './api/types';
 import { startConnectionMonitor } from './connectionMonitor';
+import { startQueryPersistence } from './offline/queryPersistence';
+import { startSitePrefetch } from './offline/sitePrefetch';
 import { createQueryClient } from './queryClient';
+import { startCacheUpdates } from './realtime/cacheUpdates';
+import { RealtimeConnection } from './realtime/connection';
 import { createServerClock, type ServerClock } from './serverClock';
 import { type ConnectionStore, createConnectionStore } from './stores/connectionStore';
-import { createSessionStore, type SessionStore } from './stores/sessionStore';
+import { createSessionStore, runDuringSessions, type SessionStore } from './stores/sessionStore';
 import { createTrackRecorder, type TrackRecorder } from './tracks/trackRecorder';
 import { createUploadQueue, type UploadQueue } from './uploads/uploadQueue';
 
@@ -16,6 +21,7 @@ export interface CoreServices {
   api: ApiClient;
   config: AppConfig;
   connectionStore: ConnectionStore;
+  getLanguage(): Language;
   queryClient: QueryClient;
   serverClock: ServerClock;
   sessionStore: SessionStore;
@@ -23,6 +29,7 @@ export interface CoreServices {
 
 /** The long-lived objects of the app. None of them needs a mounted screen. */
 export interface Services extends CoreServices {
+  realtime: RealtimeConnection;
   trackRecorder: TrackRecorder;
   uploadQueue: UploadQueue;
 }
@@ -43,17 +50,33 @@ export function createServices(
     serverClock,
     sessionStore,
   });
-  const core = { adapters, api, config, connectionStore, queryClient, serverClock, sessionStore };
+  const core = {
+    adapters,
+    api,
+    config,
+    connectionStore,
+    getLanguage,
+    queryClient,
+    serverClock,
+    sessionStore,
+  };
   const uploadQueue = createUploadQueue(core);
-  return { ...core, uploadQueue, trackRecorder: createTrackRecorder(core, uploadQueue) };
+  return {
+    ...core,
+    realtime: new RealtimeConnection(core),
+    uploadQueue,
+    trackRecorder: createTrackRecorder(core, uploadQueue),
+  };
 }
 
-function clearCacheOnSessionEnd({ sessionStore, queryClient }: Services): Unsubscribe {
-  return sessionStore.subscribe((state, previousState) => {
-    if (previousState.token && !state.token) {
-      queryClient.clear();
-    }
-  });
+function startSessionServices(services: Services): Unsubscribe {
+  const stopFunctions = [
+    startAccountSync(services),
+    startCacheUpdates(services),
+    startSitePrefetch(services),
+    services.realtime.start(),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
 }
 
 /** Restores the stored state and starts the background work. Resolves to a function that stops it. */
@@ -61,8 +84,9 @@ export async function startServices(services: Services): Promise<Unsubscribe> {
   // An unreadable keychain leaves the user signed out instead of blocking start-up.
   await services.sessionStore.getState().restoreSession().catch(console.error);
   const stopFunctions = [
-    clearCacheOnSessionEnd(services),
+    await startQueryPersistence(services),
     startConnectionMonitor(services),
+    runDuringSessions(services.sessionStore, () => startSessionServices(services)),
     await services.uploadQueue.start(),
     await services.trackRecorder.start(),
   ];

@@ -26,6 +26,7 @@ export function addCoreRoutes(server: InMemoryServer): void {
   });
   server.handle('post', '/auth/sign-out', () => undefined);
   server.handle('get', '/me', () => server.user);
+  server.handle('patch', '/me', ({ body }) => Object.assign(server.user, body));
 
   server.handle('get', '/sites', () => ({ items: server.sites, nextCursor: null }));
   server.handle('get', '/sites/{site_id}', ({ path }) => findRecord(server.sites, path.site_id));
@@ -61,4 +62,10 @@ export function addCoreRoutes(server: InMemoryServer): void {
     nextCursor: null,
     unreadCount: server.messages.filter(message => !message.read).length,
   }));
+  server.handle('post', '/messages/{message_id}/read', ({ path }) => {
+    findRecord(server.messages, path.message_id).read = true;
+  });
+  server.handle('post', '/messages/read-all', () =>
+    server.messages.forEach(message => (message.read = true)),
+  );
 }

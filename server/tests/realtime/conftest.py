@@ -40,7 +40,7 @@ class EventReader:
 
 @pytest.fixture(scope="module")
 async def second_server(app):
-    """A second app on a real port. It shares only the database and the clock with the app of the HTTP clients."""
+    """A second app on a real port. It shares only the database and the clock with `app`."""
     context = app.state.context
     second_app = create_app(context.config, context.clock, RecordingMailSender(), jobs=[])
     server = uvicorn.Server(uvicorn.Config(second_app, port=0, log_level="warning"))

@@ -1,6 +1,7 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { PlatformAdapters } from '../../domain/platform';
+import type { PlatformAdapters, Unsubscribe } from '../../domain/platform';
 import type { User } from '../api/types';
 
 export type SessionEndReason = 'signedOut' | 'expired';
@@ -57,7 +58,8 @@ export function createSessionStore(
     },
 
     async setUser(user) {
-      if (get().user?.id === user.id) {
+      const currentUser = get().user;
+      if (currentUser?.id === user.id && replaceEqualDeep(currentUser, user) !== currentUser) {
         set({ user });
         await keyValueStorage.setItem(USER_KEY, JSON.stringify(user));
       }
@@ -68,4 +70,19 @@ export function createSessionStore(
       set({ serverUrl });
     },
   }));
+}
+
+/** Calls `start` for each session, and the function that it returns when that session ends. */
+export function runDuringSessions(sessionStore: SessionStore, start: () => Unsubscribe): Unsubscribe {
+  let stop = sessionStore.getState().token ? start() : undefined;
+  const unsubscribe = sessionStore.subscribe(({ token }, previousState) => {
+    if (token !== previousState.token) {
+      stop?.();
+      stop = token ? start() : undefined;
+    }
+  });
+  return () => {
+    unsubscribe();
+    stop?.();
+  };
 }

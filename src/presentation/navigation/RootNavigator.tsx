@@ -3,11 +3,13 @@ import {
   NavigationContainer,
   type NavigatorScreenParams,
   type Theme as NavigationTheme,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { UserContext, useSession } from '../../data/ServicesContext';
+import { NotificationHost } from '../notifications/NotificationHost';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useTheme } from '../theme/ThemeContext';
 import { brand, type Theme } from '../theme/tokens';
@@ -39,8 +41,10 @@ export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const user = useSession(state => state.user);
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
         {user ? (
           <Stack.Screen name="Main">
@@ -54,6 +58,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="SignIn" component={SignInScreen} />
         )}
       </Stack.Navigator>
+      {user && isReady && <NotificationHost navigation={navigation} />}
     </NavigationContainer>
   );
 }

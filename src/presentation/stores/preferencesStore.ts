@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 
 import type { Language } from '../../data/api/types';
@@ -24,6 +25,11 @@ export function getLanguage(): Language {
   return usePreferences.getState().language;
 }
 
+/** Makes native controls, such as the picker's dialog, follow the chosen theme. */
+function applyNativeTheme({ themeMode }: Preferences): void {
+  Appearance.setColorScheme?.(themeMode === 'system' ? 'unspecified' : themeMode);
+}
+
 /** Loads the stored preferences, then stores and applies each change until the result is called. */
 export async function startPreferences({
   deviceInfo,
@@ -36,7 +42,9 @@ export async function startPreferences({
     ...JSON.parse(storedJson ?? '{}'),
   });
   await i18n.changeLanguage(getLanguage());
+  applyNativeTheme(usePreferences.getState());
   return usePreferences.subscribe(preferences => {
+    applyNativeTheme(preferences);
     i18n.changeLanguage(preferences.language);
     keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(preferences)).catch(console.error);
   });

@@ -26,7 +26,7 @@ async def refresh_access(session: AsyncSession, clients: Collection[RealtimeClie
             User.active,
         )
     )
-    users_by_session_id = {auth_session_id: user for auth_session_id, user in user_rows}
+    users_by_session_id = {row.id: row.User for row in user_rows}
     site_ids_by_user_id: defaultdict[UUID, set[UUID]] = defaultdict(set)
     for user_id, site_id in await session.execute(
         select(Assignment.user_id, Assignment.site_id).where(
