@@ -9,7 +9,7 @@ from dev.seed.commands import seed_commands
 from dev.seed.documents import seed_documents
 from dev.seed.history import seed_history
 from dev.seed.hj212 import seed_hj212_bindings
-from dev.seed.messages import mark_old_messages_read
+from dev.seed.messages import mark_old_messages_read, seed_announcement
 from dev.seed.site_events import seed_site_events
 from dev.seed.sites import seed_sites
 from dev.seed.tracks import seed_tracks
@@ -41,4 +41,5 @@ async def seed_database(config: Config, history_day_count: int = 30) -> None:
             await seed_documents(context, session, users, now)
             await seed_site_events(context, session, users, now)
             await seed_tracks(context, session, users, now)
+            await seed_announcement(session, now)
             await mark_old_messages_read(session, now)

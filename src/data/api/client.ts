@@ -53,7 +53,7 @@ export function createApiClient(dependencies: ApiClientDependencies): ApiClient 
       return response;
     }
     const error = parseErrorResponse(response.status, await response.text());
-    const isOutage = error instanceof NetworkError || error.status === 503;
+    const isOutage = error instanceof NetworkError || error.code === 'unavailable';
     connectionStore.setState({ isServerReachable: !isOutage });
     // A late 401 for an earlier token must not end the current session.
     if (!isOutage && response.status === 401 && token && token === sessionStore.getState().token) {
