@@ -5,6 +5,7 @@ import { startAccountSync } from './accountSync';
 import { type ApiClient, createApiClient } from './api/client';
 import type { Language } from './api/types';
 import { startConnectionMonitor } from './connectionMonitor';
+import { removeDownloadsOnSessionEnd } from './files/downloads';
 import { startQueryPersistence } from './offline/queryPersistence';
 import { startSitePrefetch } from './offline/sitePrefetch';
 import { createQueryClient } from './queryClient';
@@ -85,6 +86,7 @@ export async function startServices(services: Services): Promise<Unsubscribe> {
   await services.sessionStore.getState().restoreSession().catch(console.error);
   const stopFunctions = [
     await startQueryPersistence(services),
+    removeDownloadsOnSessionEnd(services),
     startConnectionMonitor(services),
     runDuringSessions(services.sessionStore, () => startSessionServices(services)),
     await services.uploadQueue.start(),

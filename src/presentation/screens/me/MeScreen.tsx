@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useSignOut } from '../../../data/queries/auth';
 import { settingsKeys } from '../../../data/queries/settings';
 import { useCurrentUser, useIsOnline, useServices } from '../../../data/ServicesContext';
+import { useUploadGroups } from '../../../data/uploads/useUploadGroups';
 import { Column } from '../../components/Layout';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { ConfirmSheet } from '../../components/Sheet';
@@ -18,6 +20,18 @@ import { spacing } from '../../theme/tokens';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileCard } from './ProfileCard';
 import { SupportSection } from './SupportSection';
+
+function UploadCountPill(): ReactNode {
+  const { t } = useTranslation();
+  const groups = useUploadGroups();
+  const refusedCount = groups.filter(group => group.status === 'refused').length;
+  if (refusedCount > 0) {
+    return <Pill tone="danger" label={t('me.refusedUploads', { count: refusedCount })} />;
+  }
+  return (
+    groups.length > 0 && <Pill tone="warning" label={t('me.waitingUploads', { count: groups.length })} />
+  );
+}
 
 function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -74,6 +88,7 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
             <ListRow
               icon="cloud-upload"
               title={t('me.uploads')}
+              trailing={<UploadCountPill />}
               onPress={() => navigation.navigate('Uploads')}
             />
           </RowGroup>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import {
   requestNotificationPermission,
@@ -13,10 +12,9 @@ import { ListRow, RowGroup } from '../../components/ListRow';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { type Option, Select } from '../../components/Select';
+import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { updatePreferences, usePreferences } from '../../stores/preferencesStore';
-import { useTheme } from '../../theme/ThemeContext';
-import { brand } from '../../theme/tokens';
 
 const LANGUAGES = ['zh', 'en'] as const;
 const THEME_MODES = ['system', 'light', 'dark'] as const;
@@ -45,7 +43,6 @@ function SelectRow<Value extends string>({ icon, ...props }: SelectRowProps<Valu
 
 export function PreferencesSection(): ReactNode {
   const { t } = useTranslation();
-  const theme = useTheme();
   const services = useServices();
   const isOnline = useIsOnline();
   const { language, themeMode } = usePreferences();
@@ -77,22 +74,13 @@ export function PreferencesSection(): ReactNode {
           value={themeMode}
           onChange={value => updatePreferences({ themeMode: value })}
         />
-        <ListRow
+        <SwitchRow
           icon="notifications"
           title={t('me.notifications.title')}
           subtitle={t(isOnline ? 'me.notifications.description' : 'common.needsConnection')}
-          trailing={
-            <Switch
-              aria-label={t('me.notifications.title')}
-              value={
-                setNotificationsEnabled.isPending ? setNotificationsEnabled.variables : notificationsEnabled
-              }
-              disabled={!isOnline || setNotificationsEnabled.isPending}
-              onValueChange={changeNotifications}
-              thumbColor={brand.white}
-              trackColor={{ false: theme.fieldBorder, true: theme.tones.primary.graphic }}
-            />
-          }
+          value={setNotificationsEnabled.isPending ? setNotificationsEnabled.variables : notificationsEnabled}
+          disabled={!isOnline || setNotificationsEnabled.isPending}
+          onChange={changeNotifications}
         />
       </RowGroup>
       <ErrorNotice error={setNotificationsEnabled.error} />
