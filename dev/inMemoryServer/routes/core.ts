@@ -41,6 +41,7 @@ export function addCoreRoutes(server: InMemoryServer): void {
     };
   });
   server.handle('get', '/alarms/{alarm_id}', ({ path }) => findRecord(server.alarms, path.alarm_id));
+  server.handle('get', '/alarms/{alarm_id}/mails', () => ({ items: [], nextCursor: null }));
   server.handle('post', '/alarms/{alarm_id}/acknowledge', ({ path }) =>
     Object.assign(findRecord(server.alarms, path.alarm_id), {
       status: 'acknowledged',

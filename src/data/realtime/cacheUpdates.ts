@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../../domain/platform';
 import { createThrottle } from '../../domain/throttle';
 import type { Site } from '../api/types';
 import { alarmKeys } from '../queries/alarms';
+import { alarmMailKeys } from '../queries/escalation';
 import { messageKeys } from '../queries/messages';
 import { siteKeys } from '../queries/sites';
 import { refreshQueries, runAfterFetch } from '../queryClient';
@@ -57,7 +58,10 @@ export function startCacheUpdates({ queryClient, realtime }: Services): Unsubscr
         messagesRefresh.schedule();
         break;
       case 'alarms':
-        event.items.forEach(alarm => replaceData(queryClient, alarmKeys.detail(alarm.id), alarm));
+        for (const alarm of event.items) {
+          replaceData(queryClient, alarmKeys.detail(alarm.id), alarm);
+          refreshQueries(queryClient, alarmMailKeys.list(alarm.id));
+        }
         alarmsRefresh.schedule();
         break;
       case 'siteDetails':
