@@ -25,11 +25,11 @@ export interface TransferOptions {
 type TransferFunction = (request: TransferRequest) => Promise<TransferResponse>;
 
 async function transferWithTimeout(
-  { connectionStore, sessionStore }: CoreServices,
+  { connectionStore, getLanguage, sessionStore }: CoreServices,
   { serverPath, path, signal, onProgress }: TransferOptions,
   transfer: TransferFunction,
 ): Promise<TransferResponse> {
-  const { serverUrl, token, user } = sessionStore.getState();
+  const { serverUrl, token } = sessionStore.getState();
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   let timer = setTimeout(abortTransfer, IDLE_TIMEOUT_MS);
@@ -40,7 +40,7 @@ async function transferWithTimeout(
   try {
     return await transfer({
       url: serverUrl + serverPath,
-      headers: { Authorization: `Bearer ${token}`, 'Accept-Language': user?.language ?? 'en' },
+      headers: { Authorization: `Bearer ${token}`, 'Accept-Language': getLanguage() },
       path,
       signal: controller.signal,
       onProgress(fraction) {

@@ -6,14 +6,14 @@ from fastapi import APIRouter, Query, Response, UploadFile
 
 from weirline.auth.dependencies import Admin, ReaderLanguage
 from weirline.dependencies import Now, Session
+from weirline.exports.router import build_attachment_headers
+from weirline.monthly_reports.router import XLSX_MEDIA_TYPE
 from weirline.site_imports import copying, service
 from weirline.site_imports.schemas import SiteCopy, SiteImportResponse
 from weirline.site_imports.template import build_template
 from weirline.sites.queries import build_site_detail
 from weirline.sites.schemas import SiteDetailResponse
 from weirline.uploads import AdminUploadRoute
-
-XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 router = APIRouter(tags=["site imports"], route_class=AdminUploadRoute)
 
@@ -32,11 +32,10 @@ async def import_sites(
 
 @router.get("/site-imports/template", response_class=Response)
 async def download_import_template(admin: Admin, language: ReaderLanguage) -> Response:
-    headers = {
-        "Content-Disposition": 'attachment; filename="sites.xlsx"',
-        "X-Content-Type-Options": "nosniff",
-    }
-    return Response(await asyncio.to_thread(build_template, language), media_type=XLSX_MIME, headers=headers)
+    headers = build_attachment_headers("sites.xlsx")
+    return Response(
+        await asyncio.to_thread(build_template, language), media_type=XLSX_MEDIA_TYPE, headers=headers
+    )
 
 
 @router.post("/sites/{site_id}/copies", status_code=201)

@@ -54,4 +54,5 @@ class SiteImportResponse(ApiModel):
     device_counts: ImportCounts
     point_counts: ImportCounts
     sites: list[ImportedSite]
+    change_count: int
     changes: list[ImportChange]

@@ -1,7 +1,6 @@
 """Describes the outcome of an import to the user."""
 
 from collections.abc import Iterator
-from itertools import islice
 from uuid import UUID
 
 from weirline.localization import Language, format_number
@@ -77,6 +76,7 @@ def build_summary(
     """Call this before the plans are applied, while the stored records have their old values."""
     row_errors = errors.list_errors()
     valid_plans = [] if row_errors else plans
+    changes = list(list_changes(valid_plans, stored, errors))
     return SiteImportResponse(
         error_count=len(row_errors),
         errors=row_errors[:MAX_LISTED_COUNT],
@@ -85,5 +85,6 @@ def build_summary(
         device_counts=count_records([device for plan in valid_plans for device in plan.devices]),
         point_counts=count_records([point for plan in valid_plans for point in plan.points]),
         sites=[describe_site(plan) for plan in valid_plans[:MAX_LISTED_COUNT]],
-        changes=list(islice(list_changes(valid_plans, stored, errors), MAX_LISTED_COUNT)),
+        change_count=len(changes),
+        changes=changes[:MAX_LISTED_COUNT],
     )

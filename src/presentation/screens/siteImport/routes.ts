@@ -1,5 +1,6 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import type { ScreenMap } from '../../navigation/types';
+import { CopySiteScreen } from './CopySiteScreen';
+import { SiteImportScreen } from './SiteImportScreen';
 
 export type SiteImportRoutes = {
   SiteImport: undefined;
@@ -7,6 +8,6 @@ export type SiteImportRoutes = {
 };
 
 export const siteImportScreens: ScreenMap<SiteImportRoutes> = {
-  SiteImport: PendingScreen,
-  CopySite: PendingScreen,
+  SiteImport: SiteImportScreen,
+  CopySite: CopySiteScreen,
 };
