@@ -34,6 +34,16 @@ export interface UploadStorage {
   removeItem(item: UploadItem): Promise<void>;
 }
 
+/** Thrown by a handler for an item that no retry can send. It is treated as a permanent refusal. */
+export class UnsendableItemError extends Error {
+  readonly code: string;
+
+  constructor(code: string, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
 const KEY_PREFIX = 'uploadQueue/';
 const FORMAT_VERSION = 1;
 

@@ -11,6 +11,7 @@ import {
   getSessionOwner,
   isSameOwner,
   type NewUploadItem,
+  UnsendableItemError,
   type UploadItem,
   type UploadOwner,
 } from './uploadItems';
@@ -44,8 +45,8 @@ export interface UploadQueue {
   registerHandler<Payload>(kind: string, handler: UploadHandler<Payload>): void;
   /** Resolves once `item` is stored, and rejects if it cannot be. `owner` defaults to the signed-in user. */
   enqueue(item: NewUploadItem, owner?: UploadOwner): Promise<void>;
-  /** Changes an item that is not uploading, and clears its refusal. Returns false if it is uploading or gone. */
-  replacePayload(itemId: string, payload: unknown): Promise<boolean>;
+  /** Changes `item` and clears its refusal. Resolves to false if it has been uploaded meanwhile. */
+  replacePayload(item: UploadItem, payload: unknown): Promise<boolean>;
   retryGroup(groupId: string): Promise<void>;
   discardGroup(groupId: string): Promise<void>;
   /** Loads the stored items and uploads whenever the server is reachable, with no screen mounted. */
@@ -62,6 +63,7 @@ export function createUploadQueue(services: CoreServices): UploadQueue {
   let itemsById = new Map<string, UploadItem>();
   // Groups that must not upload because they are being changed or discarded.
   const lockedGroupIds = new Set<string>();
+  let activeSend = Promise.resolve();
   let nextSequence = 0;
   let isStarted = false;
   let isProcessing = false;
@@ -136,7 +138,7 @@ export function createUploadQueue(services: CoreServices): UploadQueue {
       await removeItem(item);
       setGroupError(groupId, null);
     } catch (error) {
-      if (isPermanentRefusal(error)) {
+      if (isPermanentRefusal(error) || error instanceof UnsendableItemError) {
         setGroupError(groupId, null);
         await updateItem(item.id, { refusal: { code: error.code, message: error.message } });
       } else if (isStarted && isSameOwner(item.owner, getOwner())) {
@@ -152,7 +154,8 @@ export function createUploadQueue(services: CoreServices): UploadQueue {
     }
     isProcessing = true;
     for (let item = findNextItem(); item; item = findNextItem()) {
-      await sendItem(item);
+      activeSend = sendItem(item);
+      await activeSend;
     }
     isProcessing = false;
     if (store.getState().activeUpload) {
@@ -178,23 +181,33 @@ export function createUploadQueue(services: CoreServices): UploadQueue {
     processItems();
   }
 
-  async function replacePayload(itemId: string, payload: unknown): Promise<boolean> {
-    const item = itemsById.get(itemId);
-    if (!item || store.getState().activeUpload?.groupId === item.groupId) {
-      return false;
-    }
-    const updatedItem = { ...item, payload, refusal: null };
-    lockedGroupIds.add(item.groupId);
+  /** Runs `change` after the group's running upload has ended, and starts none of its uploads meanwhile. */
+  async function changeGroup<Result>(groupId: string, change: () => Promise<Result>): Promise<Result> {
+    lockedGroupIds.add(groupId);
     try {
-      await storage.saveItem(updatedItem);
-      itemsById.set(itemId, updatedItem);
-      setGroupError(item.groupId, null);
-      publishItems();
-      return true;
+      if (store.getState().activeUpload?.groupId === groupId) {
+        await activeSend;
+      }
+      const result = await change();
+      setGroupError(groupId, null);
+      return result;
     } finally {
-      lockedGroupIds.delete(item.groupId);
+      lockedGroupIds.delete(groupId);
       processItems();
     }
+  }
+
+  function replacePayload(item: UploadItem, payload: unknown): Promise<boolean> {
+    return changeGroup(item.groupId, async () => {
+      if (!itemsById.has(item.id)) {
+        return false;
+      }
+      const updatedItem = { ...item, payload, refusal: null };
+      await storage.saveItem(updatedItem);
+      itemsById.set(item.id, updatedItem);
+      publishItems();
+      return true;
+    });
   }
 
   async function retryGroup(groupId: string): Promise<void> {
@@ -205,17 +218,13 @@ export function createUploadQueue(services: CoreServices): UploadQueue {
     processItems();
   }
 
-  async function discardGroup(groupId: string): Promise<void> {
-    lockedGroupIds.add(groupId);
-    try {
+  function discardGroup(groupId: string): Promise<void> {
+    return changeGroup(groupId, async () => {
       // Newest first, so that an interruption leaves the refused item in front of the rest.
       for (const item of getGroupItems(groupId).reverse()) {
         await removeItem(item);
       }
-      setGroupError(groupId, null);
-    } finally {
-      lockedGroupIds.delete(groupId);
-    }
+    });
   }
 
   async function start(): Promise<Unsubscribe> {

@@ -1,3 +1,72 @@
 import { defineResource } from '../defineResource';
 
-export const events = defineResource({ en: {}, zh: {} });
+export const events = defineResource({
+  en: {
+    title: 'Events',
+    types: { inspection: 'Inspection', repair: 'Repair', cleaning: 'Cleaning', other: 'Other' },
+    add: 'Add event',
+    edited: 'edited',
+    emptyTitle: 'No events yet',
+    emptyDescription: 'Record inspections, repairs and cleaning here, with or without a signal.',
+    form: {
+      editTitle: 'Edit event',
+      type: 'What kind of work?',
+      note: 'Note',
+      notePlaceholder: 'What did you find, and what did you do?',
+      photos: 'Photos',
+      photosHint: 'Optional, up to {{count}}.',
+      offline: 'The event is saved on this phone and uploads when you are back online.',
+    },
+    photos: {
+      sources: { camera: 'Camera', library: 'Library' },
+      open: 'Photo {{number}}',
+      remove: 'Remove photo {{number}}',
+      position: 'Photo {{number}} of {{total}}',
+      close: 'Close',
+      tooLarge: 'A photo larger than {{size}} MB was not added. Choose a smaller one or use the camera.',
+      permissionDenied: 'Weirline is not allowed to use the camera or your photos.',
+      cameraUnavailable: 'The camera is not available. Choose a photo from the library.',
+      openSettings: 'Open settings',
+      missing: 'A photo is no longer on this phone. Edit the event to remove it.',
+    },
+    delete: {
+      title: 'Delete this event?',
+      description: 'Its note and photos are removed for everyone.',
+      confirm: 'Delete event',
+    },
+  },
+  zh: {
+    title: '事件',
+    types: { inspection: '巡检', repair: '维修', cleaning: '清洗', other: '其他' },
+    add: '添加事件',
+    edited: '已修改',
+    emptyTitle: '还没有事件',
+    emptyDescription: '在这里记录巡检、维修和清洗，没有网络也能记录。',
+    form: {
+      editTitle: '编辑事件',
+      type: '事件类型',
+      note: '情况说明',
+      notePlaceholder: '发现了什么问题，做了哪些处理？',
+      photos: '现场照片',
+      photosHint: '选填，最多 {{count}} 张。',
+      offline: '事件会先保存在本机，网络恢复后自动上传。',
+    },
+    photos: {
+      sources: { camera: '拍照', library: '相册' },
+      open: '照片 {{number}}',
+      remove: '移除照片 {{number}}',
+      position: '照片 {{number}}/{{total}}',
+      close: '关闭',
+      tooLarge: '有照片超过 {{size}} MB，未能添加。请选择较小的照片或直接拍照。',
+      permissionDenied: '清堰没有使用相机或相册的权限。',
+      cameraUnavailable: '相机不可用，请从相册选择照片。',
+      openSettings: '打开设置',
+      missing: '有照片已不在本机，请编辑事件并将其移除。',
+    },
+    delete: {
+      title: '删除这条事件？',
+      description: '删除后，所有人都无法再查看其说明和照片。',
+      confirm: '删除事件',
+    },
+  },
+});

@@ -1,3 +1,36 @@
 import { defineResource } from '../defineResource';
 
-export const uploads = defineResource({ en: {}, zh: {} });
+export const uploads = defineResource({
+  en: {
+    title: 'Uploads',
+    statuses: { waiting: 'Waiting to upload', uploading: 'Uploading', refused: 'Upload failed' },
+    explanation: 'These are saved on this phone and upload by themselves when there is a signal.',
+    delayed: '{{reason}} The upload will be repeated automatically.',
+    refusedCount_one: '{{count}} upload failed',
+    refusedCount_other: '{{count}} uploads failed',
+    track: 'Work track',
+    remainingParts_one: '{{count}} part left to upload',
+    remainingParts_other: '{{count}} parts left to upload',
+    discard: 'Discard',
+    discardTitles: { event: 'Discard this event?', track: 'Discard this track?' },
+    discardDescription: 'What has not been uploaded is deleted from this phone and cannot be recovered.',
+    confirmDiscard: 'Discard upload',
+    emptyTitle: 'Everything is uploaded',
+    emptyDescription: 'Events and tracks recorded without a signal wait here until they are sent.',
+  },
+  zh: {
+    title: '上传队列',
+    statuses: { waiting: '等待上传', uploading: '上传中', refused: '上传失败' },
+    explanation: '以下内容已保存在本机，有网络时会自动上传。',
+    delayed: '{{reason}}稍后将自动重新上传。',
+    refusedCount_other: '{{count}} 项内容上传失败',
+    track: '工作轨迹',
+    remainingParts_other: '还有 {{count}} 段待上传',
+    discard: '放弃',
+    discardTitles: { event: '放弃这条事件？', track: '放弃这条轨迹？' },
+    discardDescription: '尚未上传的内容将从本机删除，且无法恢复。',
+    confirmDiscard: '放弃上传',
+    emptyTitle: '全部已上传',
+    emptyDescription: '没有网络时记录的事件和轨迹，会在这里等待上传。',
+  },
+});

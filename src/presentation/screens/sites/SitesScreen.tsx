@@ -11,6 +11,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useStackNavigation } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
 import { SiteMap } from '../map/SiteMap';
+import { RefusedUploadsNotice } from '../uploads/RefusedUploadsNotice';
 import { SiteCard } from './SiteCard';
 import { filterSites, NO_SITE_FILTER } from './siteFilter';
 import { SiteFilterBar } from './SiteFilterBar';
@@ -85,16 +86,19 @@ export function SitesScreen(): ReactNode {
           renderItem={site => <SiteCard site={site} />}
           skeletonHeights={[140, 76, 76, 76, 76]}
           header={
-            hasSites && (
-              <>
-                <SiteSummaryCard
-                  sites={sites}
-                  selectedStatus={filter.status}
-                  onSelectStatus={status => setFilter({ ...filter, status })}
-                />
-                {filterBar}
-              </>
-            )
+            <>
+              <RefusedUploadsNotice />
+              {hasSites && (
+                <>
+                  <SiteSummaryCard
+                    sites={sites}
+                    selectedStatus={filter.status}
+                    onSelectStatus={status => setFilter({ ...filter, status })}
+                  />
+                  {filterBar}
+                </>
+              )}
+            </>
           }
           emptyState={hasSites ? noMatchState : <NoSitesState />}
         />

@@ -1,10 +1,10 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import type { ScreenMap } from '../../navigation/types';
+import { UploadsScreen } from './UploadsScreen';
 
 export type UploadRoutes = {
   Uploads: undefined;
 };
 
 export const uploadScreens: ScreenMap<UploadRoutes> = {
-  Uploads: PendingScreen,
+  Uploads: UploadsScreen,
 };
