@@ -8,3 +8,17 @@ defineScene('site-detail', { request: /^\/sites\/[\w-]+$/, open: page => getButt
 defineScene('site-detail-silent', {
   open: (page, t) => getButton(page, new RegExp(t('alarms.siteOffline'))).click(),
 });
+
+defineScene('sites-admin', { role: 'admin', emptyResponse: { items: [], nextCursor: null }, request: /^\/sites\?/ });
+
+defineScene('sites-overdue', {
+  open: (page, t) => page.getByLabel(t('sites.inspection.filter')).selectOption('dueSoon'),
+});
+
+defineScene('site-menu', {
+  role: 'admin',
+  async open(page, t) {
+    await getButton(page, /河东泵房/).click();
+    await getButton(page, t('sites.detail.menu')).click();
+  },
+});

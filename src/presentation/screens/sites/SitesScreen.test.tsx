@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../../dev/inMemoryServer/InMemoryServer';
-import { buildPoint, buildSite, getTimeAgo } from '../../../../dev/inMemoryServer/records';
+import { buildPoint, buildSite, buildUser, getTimeAgo } from '../../../../dev/inMemoryServer/records';
 import { Refusal } from '../../../../dev/inMemoryServer/refusals';
 import { pressButton, renderApp, user } from '../../../../dev/testing/renderApp';
 
@@ -63,4 +63,33 @@ test.each([
   await pressButton(/Riverside Pump Room/);
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('an admin without sites is offered Create site', async () => {
+  await renderApp(new InMemoryServer({ user: buildUser({ role: 'admin' }) }));
+
+  expect(await screen.findByRole('button', { name: 'Create site' })).toBeOnTheScreen();
+});
+
+test('an operator has no Manage site in the menu', async () => {
+  await renderApp(new InMemoryServer({ sites: [buildSite()] }));
+  await pressButton(/Riverside Pump Room/);
+
+  await pressButton('More actions');
+
+  await screen.findByText('Monthly report');
+  expect(screen.queryByText('Manage site')).toBeNull();
+});
+
+test.each([
+  [-25, 'Inspection due in 2 days'],
+  [-1, 'Inspection due in 1 day'],
+  [23, 'Inspection due today'],
+  [25, 'Inspection overdue by 1 day'],
+])('%i hours after the start of its due day a site shows "%s"', async (hourCount, expectedText) => {
+  await renderApp(
+    new InMemoryServer({ sites: [buildSite({ inspectionDueAt: getTimeAgo(hourCount * 60) })] }),
+  );
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
