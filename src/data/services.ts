@@ -5,6 +5,7 @@ import { startAccountSync } from './accountSync';
 import { type ApiClient, createApiClient } from './api/client';
 import type { Language } from './api/types';
 import { startConnectionMonitor } from './connectionMonitor';
+import { createEventUploadHandler, EVENT_UPLOAD_KIND } from './events/eventUpload';
 import { removeDownloadsOnSessionEnd } from './files/downloads';
 import { startQueryPersistence } from './offline/queryPersistence';
 import { startSitePrefetch } from './offline/sitePrefetch';
@@ -62,6 +63,7 @@ export function createServices(
     sessionStore,
   };
   const uploadQueue = createUploadQueue(core);
+  uploadQueue.registerHandler(EVENT_UPLOAD_KIND, createEventUploadHandler(core));
   return {
     ...core,
     realtime: new RealtimeConnection(core),

@@ -7,7 +7,7 @@ import { siteKeys } from '../queries/sites';
 export type SiteEvent = Schemas['EventResponse'];
 
 export const eventKeys = {
-  list: (siteId: string) => ['sites', 'events', siteId] as const,
+  list: (siteId: string) => [...siteKeys.data(siteId), 'events'] as const,
 };
 
 /** Applies a change at once, in case the network drops before the refetch. The site's due date changes too. */
