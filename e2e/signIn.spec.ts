@@ -1,16 +1,11 @@
-import { Caller } from './support/api';
-import { getButton, getVisibleText } from './support/app';
+import { getVisibleText } from './support/app';
 import { expect, test } from './support/fixtures';
+import { signInWithMailedCode } from './support/signIn';
 
 test('an operator signs in with the mailed code', async ({ page, serverUrl, station, startApp }) => {
-  const listMails = () => new Caller(serverUrl).fetchJson('GET', '/dev/mails');
   await startApp();
 
-  await page.getByLabel('E-mail or phone').fill(' Operator@Example.com ');
-  await getButton(page, 'Send code').click();
-  await expect.poll(listMails).toHaveLength(1);
-  const [mail] = await listMails();
-  await page.getByLabel('Code', { exact: true }).fill(mail.body.match(/\d{6}/)[0]);
+  await signInWithMailedCode(page, serverUrl, ' Operator@Example.com ');
 
   await expect(getVisibleText(page, station.site.name)).toBeVisible();
 });

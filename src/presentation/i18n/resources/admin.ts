@@ -85,7 +85,7 @@ export const admin = defineResource({
   zh: {
     ...adminSites.zh,
     ...adminUsers.zh,
-    title: '管理',
+    title: '平台管理',
     all: '全部',
     optional: '选填',
     deleteQuestion: '删除“{{name}}”？',

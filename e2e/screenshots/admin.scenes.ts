@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getTab } from '../support/app';
+import { defineScene } from './defineScene';
+
+type Scene = Parameters<typeof defineScene>[1];
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+async function pressRows(page: Page, ...titles: string[]) {
+  for (const title of titles) {
+    await getButton(page, new RegExp(`^${title}`)).first().click();
+  }
+}
+
+/** Defines a scene that is reached from Admin by pressing the rows that `getTitles` names. */
+function defineAdminScene(name: string, getTitles: (t) => string[], { open, ...scene }: Scene = {}) {
+  defineScene(name, {
+    ...scene,
+    role: 'admin',
+    async open(page, t) {
+      await getTab(page, t('common.tabs.me')).click();
+      await pressRows(page, t('me.admin'), ...getTitles(t));
+      await open?.(page, t);
+    },
+  });
+}
+
+const getSiteTitles = t => [t('admin.links.AdminSites.title'), `.*${t('sites.types.pump_room')} · 王建国`];
+const getUserTitles = t => [t('admin.links.Users.title'), '李志强'];
+
+defineAdminScene('admin', () => []);
+defineAdminScene('admin-sites', t => [t('admin.links.AdminSites.title')], { request: /^\/sites\?/, emptyResponse: EMPTY_PAGE });
+defineAdminScene('admin-site', getSiteTitles);
+defineAdminScene('admin-site-points', getSiteTitles, {
+  open: (page, t) => getButton(page, t('admin.point.create')).scrollIntoViewIfNeeded(),
+});
+defineAdminScene('admin-site-delete', t => [...getSiteTitles(t), t('admin.site.delete')]);
+defineAdminScene('admin-site-form', t => [...getSiteTitles(t), t('admin.site.edit')]);
+defineAdminScene('admin-site-form-invalid', t => [t('admin.links.AdminSites.title'), t('admin.site.create'), t('common.save')], {
+  open: (page, t) => page.getByLabel(t('admin.fields.inspection_interval_days')).scrollIntoViewIfNeeded(),
+});
+defineAdminScene('admin-operators', t => [...getSiteTitles(t), t('admin.site.assignOperators')]);
+defineAdminScene('admin-device-form', t => [...getSiteTitles(t), `.* · ${t('admin.fields.controllable')} · `]);
+defineAdminScene('admin-point-form', t => [...getSiteTitles(t), t('admin.point.create')]);
+defineAdminScene('admin-point-limits', t => [...getSiteTitles(t), '集水井液位'], {
+  open: (page, t) => page.getByText(t('admin.point.criticalHint')).scrollIntoViewIfNeeded(),
+});
+defineAdminScene('admin-users', t => [t('admin.links.Users.title')]);
+defineAdminScene('admin-user', getUserTitles);
+defineAdminScene('admin-user-form', t => [...getUserTitles(t), t('admin.user.edit')]);
+defineAdminScene('admin-user-sites', t => [...getUserTitles(t), t('admin.user.assignSites')]);
+defineAdminScene('admin-user-deactivate', t => [...getUserTitles(t), t('admin.user.deactivation.label')]);
+defineAdminScene('admin-announcement', t => [t('admin.links.Announcement.title')]);
+defineAdminScene('admin-settings', t => [t('admin.links.Settings.title')]);
+defineAdminScene('admin-audit-log', t => [t('admin.links.AuditLog.title')], { request: /^\/audit-entries/, emptyResponse: EMPTY_PAGE });
