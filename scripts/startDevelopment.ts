@@ -44,7 +44,7 @@ async function startDevelopment(): Promise<void> {
       },
       {
         name: 'simulator',
-        command: `"${python}" -m dev.simulator --server-url http://127.0.0.1:${PORTS.server} --port ${PORTS.simulator}`,
+        command: `"${python}" -m dev.simulator --server-url http://127.0.0.1:${PORTS.server} --port ${PORTS.simulator} --hj212-port ${PORTS['HJ 212']}`,
         cwd: SERVER_DIRECTORY,
       },
       { name: 'metro', command: `react-native start --port ${PORTS.Metro} --no-interactive` },
