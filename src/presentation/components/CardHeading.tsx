@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { COMPACT_SPACING, type Tone } from '../theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { COMPACT_SPACING, type Tone } from '../theme/tokens';
 
 interface CardHeadingProps {
   icon: IconName;
