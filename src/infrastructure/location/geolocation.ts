@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
 import NativeGeolocation, { type GeoPosition } from 'react-native-geolocation-service';
 
@@ -32,17 +33,19 @@ export const geolocation: Geolocation = {
     ),
 
   watchFixes(listener) {
+    function handlePosition(position: GeoPosition): void {
+      // iOS starts with its cached position. Android's timestamp is GPS time, not the phone's.
+      if (Platform.OS !== 'ios' || Date.now() - position.timestamp <= MAX_CACHED_FIX_AGE_MS) {
+        listener(convertPosition(position));
+      }
+    }
     // No error callback: the recorder detects both a lost signal and disabled location by polling.
-    const watchId = NativeGeolocation.watchPosition(
-      position => listener(convertPosition(position)),
-      undefined,
-      {
-        ...OPTIONS,
-        interval: FIX_INTERVAL_MS,
-        fastestInterval: FIX_INTERVAL_MS,
-        showsBackgroundLocationIndicator: true,
-      },
-    );
+    const watchId = NativeGeolocation.watchPosition(handlePosition, undefined, {
+      ...OPTIONS,
+      interval: FIX_INTERVAL_MS,
+      fastestInterval: FIX_INTERVAL_MS,
+      showsBackgroundLocationIndicator: true,
+    });
     return () => NativeGeolocation.clearWatch(watchId);
   },
 };

@@ -7,6 +7,7 @@ import { useSites } from '../../../data/queries/sites';
 import { useServices } from '../../../data/ServicesContext';
 import type { LocationAdapters, LocationFix } from '../../../domain/adapters/location';
 import { type Coordinate, extendBounds, roundCoordinate } from '../../../domain/geography';
+import { MAX_ACCURACY_M } from '../../../domain/trackPath';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -18,8 +19,6 @@ import { drawPin } from './markers';
 import { useMapCamera } from './useMapCamera';
 import { useSiteBounds } from './useSiteBounds';
 import { useSiteMarkers } from './useSiteMarkers';
-
-const MAX_TRUSTED_ACCURACY_M = 50;
 
 type PositionFailure = 'denied' | 'disabled' | 'unavailable';
 
@@ -49,7 +48,7 @@ function PositionNotice({ result }: { result?: LocationFix | PositionFailure }):
       />
     );
   }
-  if (result && result.accuracyM > MAX_TRUSTED_ACCURACY_M) {
+  if (result && result.accuracyM > MAX_ACCURACY_M) {
     return (
       <Notice
         tone="warning"
@@ -94,7 +93,6 @@ export function LocationPicker({ value, onChange }: LocationPickerProps): ReactN
 
   const position = useMutation({
     mutationFn: () => findPosition(adapters),
-    networkMode: 'always',
     onSuccess: result => typeof result !== 'string' && onChange(roundCoordinate(result)),
   });
 
