@@ -16,7 +16,7 @@ test('a pin shows a summary card that opens the site', async () => {
   await openMap([RIVERSIDE, HILLTOP]);
 
   await pressButton('Riverside, Online');
-  await pressButton(/^Riverside.*Pump room/i);
+  await pressButton(/^Pump room ·/);
 
   expect(await screen.findByRole('heading', { name: 'Riverside' })).toBeOnTheScreen();
 });

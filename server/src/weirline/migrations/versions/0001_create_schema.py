@@ -306,6 +306,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "tracks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_reason", sa.Text(), nullable=True),
+        sa.Column("distance_m", sa.Double(), nullable=False),
+        sa.Column("point_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'recording') = (end_at IS NULL)", name=op.f("ck_tracks_end_matches_status")
+        ),
+        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_tracks_end_after_start")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tracks_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracks")),
+    )
+    op.create_index(op.f("ix_tracks_start_at_id"), "tracks", ["start_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_tracks_user_id_start_at_id"), "tracks", ["user_id", "start_at", "id"], unique=False
+    )
+    op.create_index(
+        "uq_tracks_recording",
+        "tracks",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'recording'"),
+    )
+    op.create_table(
         "commands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
@@ -411,6 +439,16 @@ def upgrade() -> None:
         ["site_id", "code"],
         unique=True,
         postgresql_where=sa.text("archived_at IS NULL"),
+    )
+    op.create_table(
+        "track_points",
+        sa.Column("track_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["track_id"], ["tracks.id"], name=op.f("fk_track_points_track_id")),
+        sa.PrimaryKeyConstraint("track_id", "at", name=op.f("pk_track_points")),
     )
     op.create_table(
         "alarms",
