@@ -76,3 +76,10 @@ defineScene('track-replay-paused', {
     await page.getByRole('slider').click();
   },
 });
+
+defineScene('map-summary', {
+  async open(page, t) {
+    await getButton(page, t('sites.showMap')).click();
+    await page.getByRole('group', { name: t('map.siteMap') }).getByRole('button', { name: /污水站,/ }).first().click();
+  },
+});

@@ -27,7 +27,7 @@ export const MAX_ZOOM = 19;
 const MAX_LATITUDE = 85;
 const MAX_FIT_ZOOM = 16;
 // Room for a pin above its coordinate, a label below it, and the map's buttons.
-const FIT_PADDING = 60;
+const FIT_PADDING: Pixel = { x: 76, y: 52 };
 
 export function projectToWorld({ lat, lng }: Coordinate, zoom: number): Pixel {
   const worldSize = TILE_SIZE * 2 ** zoom;
@@ -66,10 +66,11 @@ export function getVisibleBounds(viewport: Viewport, margin = 0): Bounds {
 export function fitBounds(bounds: Bounds, size: Size): Camera {
   const northWest = projectToWorld({ lat: bounds.north, lng: bounds.west }, 0);
   const southEast = projectToWorld({ lat: bounds.south, lng: bounds.east }, 0);
-  const getInnerLength = (length: number): number => Math.max(length - 2 * FIT_PADDING, length / 3);
+  const getInnerLength = (length: number, padding: number): number =>
+    Math.max(length - 2 * padding, length / 3);
   const scale = Math.min(
-    getInnerLength(size.width) / (southEast.x - northWest.x),
-    getInnerLength(size.height) / (southEast.y - northWest.y),
+    getInnerLength(size.width, FIT_PADDING.x) / (southEast.x - northWest.x),
+    getInnerLength(size.height, FIT_PADDING.y) / (southEast.y - northWest.y),
   );
   return {
     center: unprojectFromWorld({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 }, 0),

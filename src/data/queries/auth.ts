@@ -24,9 +24,10 @@ export function useVerifyCode(): UseMutationResult<void, Error, Schemas['VerifyR
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { api, sessionStore } = useServices();
+  const { api, sessionStore, trackRecorder } = useServices();
   return useMutation({
     async mutationFn() {
+      await trackRecorder.stopAndUpload(SIGN_OUT_TIMEOUT_MS);
       // The phone discards its token even when the server cannot be told.
       await api.POST('/auth/sign-out', { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
       await sessionStore.getState().endSession('signedOut');

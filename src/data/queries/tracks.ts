@@ -49,7 +49,6 @@ export function useTrackPoints(trackId: string, track: Track | undefined): UseQu
     queryFn: () =>
       fetchAllPages(query => getData(api.GET('/tracks/{track_id}/points', { params: { path, query } }))),
     enabled: query => track !== undefined && query.state.data?.length !== track.pointCount,
-    structuralSharing: false,
   });
 }
 

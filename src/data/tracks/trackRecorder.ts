@@ -24,6 +24,7 @@ import {
   convertToTrackPoint,
   createTrackUploadHandler,
   MAX_BATCH_SIZE,
+  POINT_QUERY_DEFAULTS,
   TRACK_UPLOAD_KIND,
   trackKeys,
 } from './trackUploads';
@@ -67,6 +68,7 @@ export function createTrackRecorder(services: CoreServices, uploadQueue: UploadQ
   let lastEnqueueTime = 0;
 
   uploadQueue.registerHandler(TRACK_UPLOAD_KIND, createTrackUploadHandler(services));
+  queryClient.setQueryDefaults(trackKeys.allPoints, POINT_QUERY_DEFAULTS);
 
   const hasQueuedItems = (trackId: string): boolean =>
     uploadQueue.store.getState().items.some(item => item.groupId === trackId);

@@ -22,8 +22,12 @@ export const trackKeys = {
   all: ['tracks'] as const,
   list: (userId: string) => ['tracks', 'list', userId] as const,
   detail: (trackId: string) => ['tracks', 'detail', trackId] as const,
+  allPoints: ['trackPoints'] as const,
   points: (trackId: string) => ['trackPoints', trackId] as const,
 };
+
+/** A track's points are too large for the persisted cache, and leave memory after ten minutes. */
+export const POINT_QUERY_DEFAULTS = { gcTime: 600_000, meta: { persist: false }, structuralSharing: false };
 
 export function convertToTrackPoint({ time, ...fix }: PathPoint): TrackPoint {
   return { ...fix, at: new Date(time).toISOString() };

@@ -2,7 +2,7 @@ import type { Site } from '../../../data/api/types';
 import type { Coordinate } from '../../../domain/geography';
 import { projectToScreen, type Viewport } from '../../../domain/viewport';
 import { typeScale } from '../../theme/tokens';
-import { LABEL_SIZE } from './markers';
+import { LABEL_OFFSET, LABEL_SIZE } from './markers';
 
 interface Box {
   left: number;
@@ -18,7 +18,12 @@ const CLUSTER_BOX: Box = { left: -19, top: -19, right: 19, bottom: 19 };
 /** Assumes full-width characters, which overestimates a Latin name. */
 function estimateLabelBox(text: string): Box {
   const width = Math.min(LABEL_SIZE.width, text.length * typeScale.caption.fontSize);
-  return { left: -width / 2, top: 2, right: width / 2, bottom: typeScale.caption.lineHeight };
+  return {
+    left: -width / 2,
+    top: LABEL_OFFSET,
+    right: width / 2,
+    bottom: LABEL_OFFSET + typeScale.caption.lineHeight,
+  };
 }
 
 function isOverlapping(first: Box, second: Box): boolean {

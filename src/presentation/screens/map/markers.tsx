@@ -13,7 +13,9 @@ import { MIN_TOUCH_SIZE, radius, type Tone } from '../../theme/tokens';
 type MarkerDrawing = Pick<MapMarker, 'content' | 'size' | 'anchorY'>;
 
 const PIN_SIZE = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
-export const LABEL_SIZE = { width: 104, height: 20 };
+export const LABEL_SIZE = { width: 104, height: 28 };
+// Clears a position dot at the same coordinate.
+export const LABEL_OFFSET = 7;
 
 const PIN_OUTLINE = 'M22 43C15 33 8 26 8 18a14 14 0 0 1 28 0c0 8-7 15-14 25Z';
 const DOT_SIZE = { width: 48, height: 48 };
@@ -108,7 +110,7 @@ const useStyles = createThemedStyles(theme => ({
     alignSelf: 'center',
     backgroundColor: theme.page,
     borderRadius: radius.sm,
-    marginTop: 1,
+    marginTop: LABEL_OFFSET,
     maxWidth: LABEL_SIZE.width,
     overflow: 'hidden',
     paddingHorizontal: 3,

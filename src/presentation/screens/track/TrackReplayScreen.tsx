@@ -41,13 +41,19 @@ export function TrackReplayScreen({ route }: ScreenProps<'TrackReplay'>): ReactN
         </ScrollBody>
       );
     }
-    const isPartial = points.length < track.pointCount;
+    const isPartial = waitingTrack !== undefined && points.length < track.pointCount;
     if (points.length === 0) {
-      return (
+      return isPartial ? (
+        <EmptyState
+          icon="cloud-upload"
+          title={t('track.waitingToUpload')}
+          description={t('track.replay.partial')}
+        />
+      ) : (
         <EmptyState
           icon="gps-off"
           title={t('track.replay.emptyTitle')}
-          description={t(isPartial ? 'track.replay.partial' : 'track.replay.emptyDescription')}
+          description={t('track.replay.emptyDescription')}
         />
       );
     }
