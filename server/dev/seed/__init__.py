@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from dev.fakes import AdjustableClock, RecordingMailSender
+from dev.seed.audit import seed_audit_entries
 from dev.seed.commands import seed_commands
 from dev.seed.documents import seed_documents
 from dev.seed.history import seed_history
@@ -43,3 +44,4 @@ async def seed_database(config: Config, history_day_count: int = 30) -> None:
             await seed_tracks(context, session, users, now)
             await seed_announcement(session, now)
             await mark_old_messages_read(session, now)
+            await seed_audit_entries(session, users, sites, now)
