@@ -208,3 +208,13 @@ async def test_a_workbook_that_expands_too_far_is_refused(admin, text, count):
         archive.writestr("xl/worksheets/sheet2.xml", text * count)
 
     assert_error(await post_file(admin, content.getvalue()), 413, "workbook_too_large")
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "gb18030"])
+@pytest.mark.parametrize("name", ["朵谷奋蹈", "鄣吴", "杭垓"])
+async def test_one_chinese_name_in_an_english_file_is_decoded(admin, name, encoding):
+    content = f"Site name,Site type,Latitude,Longitude\n{name},Pump room,30.6,119.7".encode(encoding)
+
+    [site] = (await import_file(admin, content, dry_run=True))["sites"]
+
+    assert site["name"] == name

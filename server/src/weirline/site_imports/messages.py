@@ -7,7 +7,7 @@ UNREADABLE_FILE = ErrorType(
     422,
     "unreadable_file",
     "file",
-    en="This file cannot be read. Save it as XLSX or CSV, without a password.",
+    en="This file cannot be read. Save it as XLSX or “CSV UTF-8”, without a password.",
     zh="无法读取该文件，请另存为不带密码的 XLSX 或 CSV 文件。",
 )
 MALFORMED_CSV = ErrorType(
