@@ -42,7 +42,7 @@ test('the template can be shared', async ({ page, admin, startApp }) => {
 
 test('a copied site has the devices and points of its source', async ({ page, admin, station, startApp }) => {
   await startApp(admin);
-  await openAdminPage(page, /^Sites/);
+  await openAdminPage(page, /^Manage sites/);
   await getButton(page, new RegExp(`^${station.site.name}`)).click();
   await getButton(page, /^Copy/).click();
 

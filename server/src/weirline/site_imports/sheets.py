@@ -116,12 +116,10 @@ def check_archive_size(content: bytes) -> None:
         parts = b"".join(archive.open(entry).read(entry.file_size) for entry in entries)
     if parts.count(b"<") > MAX_XML_TAG_COUNT or len(XML_ROW.findall(parts)) > MAX_XML_ROW_COUNT:
         raise ApiError(messages.WORKBOOK_TOO_LARGE)
-    # Entity definitions would expand past these bounds, and no spreadsheet writes them.
-    if b"<!ENTITY" in parts:
-        raise ApiError(messages.UNREADABLE_FILE)
 
 
 def read_visible_sheets(content: bytes) -> list[Sheet]:
+    """openpyxl parses with defusedxml, which refuses entity definitions."""
     check_archive_size(content)
     reader: Any = ExcelReader(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     reader.read_manifest()
