@@ -139,3 +139,15 @@ test('releasing a lockout allows Start again', async ({ page, operator, station,
 
   await expect(getButton(page, 'Start')).toBeEnabled();
 });
+
+test('a double tap on Continue does not confirm the value', async ({ page, operator, station, startApp }) => {
+  await startApp(operator);
+  await openPump(page);
+  await getButton(page, 'Set value').click();
+  await page.getByLabel('New value').fill('35');
+
+  await getButton(page, 'Continue').dblclick({ delay: 80 });
+
+  await expect(getVisibleText(page, 'Set Pump 1 to 35 Hz?')).toBeVisible();
+  expect(await pollCommands(station)).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import json
+from datetime import UTC, datetime
 
 import httpx
 import pytest
@@ -6,7 +7,10 @@ import pytest
 from dev.county.sites import SITES
 from dev.simulator.control_api import create_control_app
 from dev.simulator.gateway import Gateway
+from dev.simulator.hj212_transport import encode_report
 from dev.simulator.http_transport import HttpTransport
+from weirline.hj212.stream import FrameParser
+from weirline.ingestion.reports import Report
 
 
 def create_gateway(site, handle_request):
@@ -63,3 +67,15 @@ async def test_unreachable_server_is_not_logged(caplog):
     await create_gateway(SITES[0], refuse_connection).send_report()
 
     assert caplog.records == []
+
+
+def test_hj212_report_is_encoded_as_valid_frames():
+    [site] = [site for site in SITES if site.hj212_credentials]
+    report = Report(datetime(2027, 1, 10, tzinfo=UTC), {"w01018": 20.5}, {"blower": "fault"})
+
+    frames = FrameParser().parse_chunk(b"".join(encode_report(report, site.hj212_credentials)))
+
+    assert [(frame.command, dict(frame.parameters)) for frame in frames] == [
+        ("2011", {"DataTime": "20270110080000", "w01018-Rtd": "20.5", "w01018-Flag": "N"}),
+        ("2021", {"DataTime": "20270110080000", "blower-RS": "4"}),
+    ]

@@ -1,9 +1,8 @@
 """Builds device responses with a constant number of queries."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, timedelta
 from itertools import pairwise
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,6 +17,7 @@ from weirline.devices.schemas import (
     RuntimeResponse,
     WeeklyRuntimeResponse,
 )
+from weirline.local_dates import get_day_start
 from weirline.settings.service import get_settings
 from weirline.users.models import User
 
@@ -72,23 +72,15 @@ def build_lockout(device: Device, user_name: str) -> LockoutResponse | None:
 async def get_weekly_runtime(session: AsyncSession, device: Device, now: datetime) -> WeeklyRuntimeResponse:
     settings = await get_settings(session)
     today = now.astimezone(settings.zone_info).date()
-    day_starts = [
-        get_day_start(today - timedelta(days=offset), settings.zone_info)
-        for offset in reversed(range(WEEK_DAY_COUNT))
-    ]
+    dates = [today - timedelta(days=offset) for offset in reversed(range(WEEK_DAY_COUNT))]
+    boundaries = [*(get_day_start(date, settings.zone_info) for date in dates), now]
     days = []
-    for start_at, end_at in pairwise([*day_starts, now]):
+    for date, (start_at, end_at) in zip(dates, pairwise(boundaries), strict=True):
         runtimes = await compute_runtimes(session, [device.id], start_at, end_at, settings.offline_after)
         runtime = runtimes[device.id]
-        days.append(
-            DailyRuntime(date=start_at.date(), runtime_s=runtime.runtime_s, start_count=runtime.start_count)
-        )
+        days.append(DailyRuntime(date=date, runtime_s=runtime.runtime_s, start_count=runtime.start_count))
     return WeeklyRuntimeResponse(
         runtime_s=sum(day.runtime_s for day in days),
         start_count=sum(day.start_count for day in days),
         days=days,
     )
-
-
-def get_day_start(day: date, zone: ZoneInfo) -> datetime:
-    return datetime.combine(day, time.min, zone)

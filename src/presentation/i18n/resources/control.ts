@@ -10,7 +10,7 @@ export const control = defineResource({
     setTo: 'Set to {{value}}',
     blockReasons: {
       notControllable: 'This device is not set up for remote control.',
-      phoneOffline: 'Your phone is offline. Commands are never saved for later.',
+      phoneOffline: 'No connection. Commands are never queued.',
       siteOffline: 'This site is offline, so remote control is off.',
       pending: 'Wait for the result before sending another command.',
       lockedOut: 'Start and Set value are blocked by the lockout.',
@@ -97,7 +97,7 @@ export const control = defineResource({
     setTo: '设定为 {{value}}',
     blockReasons: {
       notControllable: '该设备未启用远程控制。',
-      phoneOffline: '手机未联网，指令不会保存后补发。',
+      phoneOffline: '网络已断开，指令不会保存后补发。',
       siteOffline: '站点已离线，无法远程控制。',
       pending: '请等待结果后再发送下一条指令。',
       lockedOut: '已挂牌锁定，无法启动或设定。',
@@ -160,7 +160,7 @@ export const control = defineResource({
       reason: '锁定原因',
       lock: '锁定',
       release: '解除锁定',
-      releaseTitle: '解除 {{name}} 的锁定？',
+      releaseTitle: '解除锁定 {{name}}？',
       releaseWarning: '解除后即可远程启动，请确认现场无人作业。',
       releaseConfirm: '确认解除',
       notOwner: '仅 {{name}} 或管理员可解除。',
