@@ -26,7 +26,7 @@ export function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): v
   for (const query of queryCache.findAll({ queryKey })) {
     runAfterFetch(query, () => {
       query.invalidate();
-      if (query.isActive() && queryCache.get(query.queryHash) === query) {
+      if (query.isActive() && !query.isStatic() && queryCache.get(query.queryHash) === query) {
         // The query's state holds the error.
         query.fetch().catch(() => undefined);
       }

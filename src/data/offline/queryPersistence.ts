@@ -3,6 +3,7 @@ import {
   type DehydratedState,
   focusManager,
   hydrate,
+  matchQuery,
   type Query,
   type QueryClient,
 } from '@tanstack/react-query';
@@ -10,6 +11,7 @@ import {
 import type { Unsubscribe } from '../../domain/platform';
 import { createThrottle } from '../../domain/throttle';
 import { isPermanentRefusal } from '../api/errors';
+import { documentKeys } from '../queries/documents';
 import { siteKeys } from '../queries/sites';
 import type { CoreServices } from '../services';
 import { selectIsOnline } from '../stores/connectionStore';
@@ -18,6 +20,8 @@ import { createChunkedStorage } from './chunkedStorage';
 const STORAGE_KEY = 'queryCache';
 const SAVE_INTERVAL_MS = 10_000;
 const MAX_INACTIVE_QUERY_COUNT = 60;
+// Sites and opened documents must always be readable offline.
+const UNEVICTABLE_KEYS = [siteKeys.list, siteKeys.details, documentKeys.list];
 
 interface StoredCache extends DehydratedState {
   /** The server, user and app version that the queries belong to. */
@@ -46,12 +50,17 @@ function dehydrateQueries(queryClient: QueryClient): DehydratedState {
   };
 }
 
-/** Bounds the cache. Sites are exempt, because they must all be readable offline. */
+function isEvictable(query: Query): boolean {
+  return (
+    query.getObserversCount() === 0 && !UNEVICTABLE_KEYS.some(queryKey => matchQuery({ queryKey }, query))
+  );
+}
+
 function evictOldestQueries(queryClient: QueryClient): void {
   const queryCache = queryClient.getQueryCache();
   queryCache
     .findAll({ fetchStatus: 'idle' })
-    .filter(query => query.getObserversCount() === 0 && query.queryKey[0] !== siteKeys.all[0])
+    .filter(isEvictable)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(MAX_INACTIVE_QUERY_COUNT)
     .forEach(query => queryCache.remove(query));

@@ -11,6 +11,7 @@ from uuid import UUID
 from fastapi import FastAPI
 
 from weirline.context import AppContext
+from weirline.database import create_engine, create_session_factory
 from weirline.realtime.access import refresh_access
 from weirline.realtime.broadcasts import Broadcaster, filter_visible_sites
 from weirline.realtime.client import CLOSE_TRY_AGAIN_LATER, RESYNC_FRAME, RealtimeClient
@@ -35,6 +36,9 @@ class RealtimeHub:
 
     def __init__(self, context: AppContext) -> None:
         self._context = context
+        # With its own connection the hub never waits behind HTTP requests for the shared pool.
+        self._engine = create_engine(context.config.database_url, pool_size=1)
+        self._session_factory = create_session_factory(self._engine)
         self._clients: set[RealtimeClient] = set()
         self._pending_ids: defaultdict[str, set[UUID]] = defaultdict(set)
         # A dict keeps the order of arrival, so that no watched site starves.
@@ -90,6 +94,7 @@ class RealtimeHub:
             for task in tasks:
                 task.cancel()
             await asyncio.wait(tasks)
+            await self._engine.dispose()
 
     def _get_user_ids(self) -> set[UUID]:
         return {client.user_id for client in self._clients}
@@ -148,7 +153,7 @@ class RealtimeHub:
         clients = list(self._clients)
         now = self._context.clock.get_time()
         # The session takes a connection only for its first query.
-        async with self._context.session_factory() as session:
+        async with self._session_factory() as session:
             # NOTIFY follows commit order, so a revocation applies before any change committed after it.
             await refresh_access(
                 session, [client for client in clients if client.user_id in pending_ids["access"]], now
