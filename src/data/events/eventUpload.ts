@@ -2,7 +2,7 @@
 import { getData } from '../api/client';
 import { ApiError } from '../api/errors';
 import type { CoreServices } from '../services';
-import { type UploadItem, UnsendableItemError } from '../uploads/uploadItems';
+import { UnsendableItemError, type UploadItem } from '../uploads/uploadItems';
 import type { UploadContext, UploadHandler } from '../uploads/uploadQueue';
 import { cacheEvent, type SiteEvent } from './eventCache';
 import { deletePhotoFiles, getPhotoUrl, type LocalPhoto, uploadPhoto } from './eventPhotos';

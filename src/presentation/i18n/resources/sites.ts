@@ -32,7 +32,9 @@ export const sites = defineResource({
     inspection: {
       filter: 'Inspection due',
       filters: { all: 'Inspection', dueSoon: 'Due within 3 days', due: 'Due now', overdue: 'Overdue' },
-      last: 'Inspected {{age}}',
+      inspectedToday: 'Inspected today',
+      inspected_one: 'Inspected yesterday',
+      inspected_other: 'Inspected {{count}} days ago',
       dueIn_one: 'Inspection due in {{count}} day',
       dueIn_other: 'Inspection due in {{count}} days',
       dueToday: 'Inspection due today',
@@ -97,7 +99,8 @@ export const sites = defineResource({
     inspection: {
       filter: '巡检期限',
       filters: { all: '巡检期限', dueSoon: '3 天内到期', due: '已到期', overdue: '已逾期' },
-      last: '{{age}}巡检',
+      inspectedToday: '今天已巡检',
+      inspected_other: '{{count}} 天前巡检',
       dueIn_other: '{{count}} 天后巡检到期',
       dueToday: '今天巡检到期',
       overdue_other: '巡检已逾期 {{count}} 天',

@@ -4,7 +4,7 @@ export const uploads = defineResource({
   en: {
     title: 'Uploads',
     statuses: { waiting: 'Waiting to upload', uploading: 'Uploading', refused: 'Upload failed' },
-    explanation: 'These are saved on this phone and upload by themselves when there is a signal.',
+    explanation: 'Waiting items are saved on this phone and upload by themselves when there is a signal.',
     delayed: '{{reason}} The upload will be repeated automatically.',
     refusedCount_one: '{{count}} upload failed',
     refusedCount_other: '{{count}} uploads failed',
@@ -21,7 +21,7 @@ export const uploads = defineResource({
   zh: {
     title: '上传队列',
     statuses: { waiting: '等待上传', uploading: '上传中', refused: '上传失败' },
-    explanation: '以下内容已保存在本机，有网络时会自动上传。',
+    explanation: '等待上传的内容已保存在本机，有网络时会自动上传。',
     delayed: '{{reason}}稍后将自动重新上传。',
     refusedCount_other: '{{count}} 项内容上传失败',
     track: '工作轨迹',

@@ -43,7 +43,9 @@ const useStyles = createThemedStyles(theme => ({
   tile: {
     alignItems: 'center',
     backgroundColor: theme.border,
+    borderColor: theme.border,
     borderRadius: radius.field,
+    borderWidth: 1,
     height: THUMBNAIL_SIZE,
     justifyContent: 'center',
     overflow: 'hidden',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '../../components/Layout';

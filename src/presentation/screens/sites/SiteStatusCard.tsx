@@ -8,10 +8,15 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import { formatAge, formatTime } from '../../i18n/timeFormat';
+import { formatTime } from '../../i18n/timeFormat';
 import { useStackNavigation } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
-import { describeInspectionDue, getDaysUntilInspection, getInspectionTone } from './inspection';
+import {
+  describeInspectionDue,
+  describeLastInspection,
+  getDaysUntilInspection,
+  getInspectionTone,
+} from './inspection';
 import { SiteStatusPill } from './SiteStatusPill';
 
 export function describeOpenAlarms(
@@ -34,8 +39,7 @@ export function SiteStatusCard({ site }: { site: Site }): ReactNode {
   const lastReport = site.lastReportAt
     ? t('sites.detail.reported', { time: formatTime(t, site.lastReportAt, now) })
     : t('sites.neverReported');
-  const lastInspection =
-    site.lastInspectionAt && t('sites.inspection.last', { age: formatAge(t, site.lastInspectionAt, now) });
+  const lastInspection = site.lastInspectionAt && describeLastInspection(t, site.lastInspectionAt, now);
   return (
     <Card>
       <Column gap={spacing.sm}>

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns';
 import type { TFunction } from 'i18next';
 
 import type { Site } from '../../../data/api/types';
@@ -17,6 +18,11 @@ export function describeInspectionDue(t: TFunction, dayCount: number): string {
   return dayCount > 0
     ? t('sites.inspection.dueIn', { count: dayCount })
     : t('sites.inspection.overdue', { count: -dayCount });
+}
+
+export function describeLastInspection(t: TFunction, inspectedAt: string, now: number): string {
+  const count = differenceInCalendarDays(now, inspectedAt);
+  return count > 0 ? t('sites.inspection.inspected', { count }) : t('sites.inspection.inspectedToday');
 }
 
 export function getInspectionTone(dayCount: number): Tone {
