@@ -110,7 +110,7 @@ export const sites = defineResource({
       events: '事件',
       trend: '趋势',
       documents: '文档',
-      monthlyReport: '月度报告',
+      monthlyReport: '运行月报',
       manage: '管理站点',
       title: '站点',
       reported: '{{time}} 上报',
