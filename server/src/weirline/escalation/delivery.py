@@ -7,8 +7,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, exists, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.alarms.models import Alarm
@@ -16,7 +15,7 @@ from weirline.alarms.queries import LEVEL_RANK, SELECT_ALARM_RESPONSES
 from weirline.alarms.schemas import AlarmResponse
 from weirline.context import AppContext
 from weirline.escalation.models import AlarmMail, MailDelivery
-from weirline.escalation.outbox import IS_PENDING, IS_STILL_NEEDED
+from weirline.escalation.outbox import IS_PENDING, IS_STILL_NEEDED, is_id_in
 from weirline.escalation.rendering import render_digest, render_test_mail
 from weirline.mail import Mail, MailDeliveryError, MailSender
 from weirline.realtime.changes import publish_change
@@ -85,7 +84,7 @@ async def build_digest(session: AsyncSession, user_id: UUID) -> Digest | None:
         return None
     alarm_ids = list({row.alarm_id for row in pending_mails})
     rows = await session.execute(
-        SELECT_ALARM_RESPONSES.where(Alarm.id == any_(literal(alarm_ids, ARRAY(Alarm.id.type)))).order_by(
+        SELECT_ALARM_RESPONSES.where(is_id_in(Alarm.id, alarm_ids)).order_by(
             LEVEL_RANK.desc(), Alarm.start_at
         )
     )
@@ -111,7 +110,7 @@ async def record_attempt(session: AsyncSession, digest: Digest, error: str | Non
     delivery.status = "sent"
     await session.execute(
         update(AlarmMail)
-        .where(AlarmMail.id == any_(literal(digest.alarm_mail_ids, ARRAY(AlarmMail.id.type))))
+        .where(is_id_in(AlarmMail.id, digest.alarm_mail_ids))
         .values(sent_at=now)
         .execution_options(synchronize_session=False)
     )

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, any_, delete, exists, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from weirline.alarms.models import Alarm
 from weirline.alarms.queries import IS_OPEN
@@ -57,6 +57,11 @@ IS_STILL_NEEDED = (
 )
 
 
+def is_id_in(column: InstrumentedAttribute[UUID], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    """Bind `ids` as one array. IN takes a parameter per ID, and a statement can have only 32,767."""
+    return column == any_(literal(ids, ARRAY(column.type)))
+
+
 def was_queued(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(AlarmEscalation.alarm_id == Alarm.id, *conditions)
 
@@ -104,7 +109,7 @@ async def queue_mails(
     """Add an outbox row for each recipient of each alarm, unless the same row is still pending."""
     if not alarm_ids:
         return
-    is_selected = Alarm.id == any_(literal(alarm_ids, ARRAY(Alarm.id.type)))
+    is_selected = is_id_in(Alarm.id, alarm_ids)
     values = (Alarm.id, literal(reason), literal(now, AlarmMail.queued_at.type))
     column_names = ["alarm_id", "reason", "queued_at"]
     await session.execute(

@@ -31,7 +31,11 @@ function buildMailEntry(t: TFunction, summary: AlarmMailSummary): TimelineEntry 
   const { reason, at, sentCount, recipientNames, pendingNames } = summary;
   const joinNames = (names: string[]): string => names.join(t('escalation.timeline.nameSeparator'));
   const lines = [
-    sentCount > 0 && t('escalation.timeline.sentTo', { count: sentCount, names: joinNames(recipientNames) }),
+    sentCount > 0 &&
+      t(sentCount === 1 ? 'escalation.timeline.sentTo' : 'escalation.timeline.sentRepeatedlyTo', {
+        count: sentCount,
+        names: joinNames(recipientNames),
+      }),
     pendingNames.length > 0 && t('escalation.timeline.pendingFor', { names: joinNames(pendingNames) }),
   ];
   return {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform } from 'react-native';
 
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -11,27 +11,24 @@ interface CodeBlockProps {
   text: string;
 }
 
-/** Selectable monospaced text. One line wraps; several lines keep their layout and scroll sideways. */
+/** Selectable monospaced text under a label. */
 export function CodeBlock({ label, text }: CodeBlockProps): ReactNode {
   const styles = useStyles();
-  const content = (
-    <Text selectable size="small" style={styles.code}>
-      {text}
-    </Text>
-  );
   return (
     <Column gap={spacing.xs}>
       <Text size="small" weight="500" color="text2">
         {label}
       </Text>
       <Column style={styles.block}>
-        {text.includes('\n') ? <ScrollView horizontal>{content}</ScrollView> : content}
+        <Text selectable size="small" style={styles.code}>
+          {text}
+        </Text>
       </Column>
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(theme => ({
-  block: { backgroundColor: theme.page, borderRadius: radius.field, overflow: 'hidden' },
+  block: { backgroundColor: theme.page, borderRadius: radius.field },
   code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), padding: COMPACT_SPACING },
 }));

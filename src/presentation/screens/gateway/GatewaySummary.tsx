@@ -32,7 +32,7 @@ function isClockWrong(offsetS: number | null): boolean {
   return offsetS !== null && Math.abs(offsetS) > MAX_NORMAL_OFFSET_S;
 }
 
-function describeClockOffset(t: TFunction, offsetS: number | null): string {
+function describeClockOffset(t: TFunction, offsetS: number | null, unitCount: 1 | 2): string {
   if (offsetS === null) {
     return NO_VALUE;
   }
@@ -40,7 +40,7 @@ function describeClockOffset(t: TFunction, offsetS: number | null): string {
     return t('gateway.clock.correct');
   }
   // Rounding makes a wrong time zone read "8 h" instead of "7 h 59 min".
-  const duration = formatDuration(t, Math.round(Math.abs(offsetS) / 60) * 60_000);
+  const duration = formatDuration(t, Math.round(Math.abs(offsetS) / 60) * 60_000, unitCount);
   return t(offsetS > 0 ? 'gateway.clock.ahead' : 'gateway.clock.behind', { duration });
 }
 
@@ -65,11 +65,17 @@ export function GatewaySummary({ status }: { status: GatewayStatus }): ReactNode
         />
         <StatTile
           label={t('gateway.clock.title')}
-          value={describeClockOffset(t, status.clockOffsetS)}
+          value={describeClockOffset(t, status.clockOffsetS, 1)}
           color={hasWrongClock ? 'warning' : undefined}
         />
       </Row>
-      {hasWrongClock && <Notice tone="warning" icon="schedule" message={t('gateway.clock.hint')} />}
+      {hasWrongClock && (
+        <Notice
+          tone="warning"
+          icon="schedule"
+          message={t('gateway.clock.hint', { offset: describeClockOffset(t, status.clockOffsetS, 2) })}
+        />
+      )}
       {status.logger?.sendsAggregatesOnly && (
         <Notice tone="warning" message={t('gateway.logger.aggregatesOnly')} />
       )}

@@ -7,7 +7,7 @@ function buildRequest(siteFields) {
 
 test('the example has the codes of the site', () => {
   const request = buildRequest({
-    points: [buildPoint({ code: '001', lastValue: 7.2 })],
+    points: [buildPoint({ code: '001', lastValue: 7.2, low: 6, high: 9 })],
     devices: [buildDevice({ code: 'SB1', state: 'running' })],
   });
 
@@ -26,6 +26,15 @@ test.each([
   const points = [buildPoint({ code: 'ph', lastValue: null, low, high })];
 
   expect(buildRequest({ points })).toContain(`"ph": ${expected}\n`);
+});
+
+test('the example repeats neither a breach nor a fault', () => {
+  const request = buildRequest({
+    points: [buildPoint({ code: 'level', lastValue: 7, high: 5 })],
+    devices: [buildDevice({ code: 'pump1', state: 'fault' })],
+  });
+
+  expect(request).toMatch(/"level": 5\n[^]*"pump1": "stopped"/);
 });
 
 test('a quote in a code cannot end the shell argument', () => {

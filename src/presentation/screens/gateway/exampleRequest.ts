@@ -6,9 +6,9 @@ export function getReportUrl(serverUrl: string): string {
   return `${serverUrl}/gateway/reports`;
 }
 
-/** The last reading, or else a value within the limits, so that trying the example raises no alarm. */
+/** The last reading, clamped to the limits so that trying the example raises no alarm. */
 function getExampleValue(point: Point): number {
-  return point.lastValue ?? point.low ?? Math.min(point.high ?? 0, 0);
+  return Math.min(Math.max(point.lastValue ?? 0, point.low ?? -Infinity), point.high ?? Infinity);
 }
 
 function quoteShellArgument(argument: string): string {
@@ -20,7 +20,7 @@ export function buildExampleRequest(serverUrl: string, site: SiteDetail, key: st
   const report = {
     readings: Object.fromEntries(site.points.map(point => [point.code, getExampleValue(point)])),
     deviceStates: Object.fromEntries(
-      site.devices.map(device => [device.code, device.state === 'unknown' ? 'stopped' : device.state]),
+      site.devices.map(device => [device.code, device.state === 'running' ? 'running' : 'stopped']),
     ),
   };
   return [
