@@ -86,3 +86,19 @@ test('a site that last reported 20 minutes ago is offline with an offline alarm'
   await getTab(page, 'Alarms').click();
   await expect(getButton(page, /^Site offline/)).toBeVisible();
 });
+
+test('bulk acknowledgment names the user who handled an alarm in the meantime', async ({ page, admin, operator, station, startApp }) => {
+  await station.sendReport({ readings: { level: 6 }, deviceStates: { pump1: 'fault' } });
+  await startApp(operator);
+  await getTab(page, 'Alarms').click();
+  await getButton(page, 'Select alarms').click();
+  await getButton(page, 'Select all').click();
+  const [faultAlarm] = (await admin.fetchJson('GET', '/alarms')).items;
+  await admin.fetchJson('POST', `/alarms/${faultAlarm.id}/acknowledge`);
+
+  await getButton(page, 'Acknowledge 2 alarms').click();
+
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText('1 alarm acknowledged');
+  await expect(sheet).toContainText(/Pump 1 fault.*Acknowledged by Chen Jing/);
+});

@@ -1,4 +1,5 @@
 import {
+  type QueryClient,
   useInfiniteQuery,
   useMutation,
   type UseMutationResult,
@@ -17,6 +18,8 @@ export type AlarmFilter = Omit<
   NonNullable<operations['list_alarms']['parameters']['query']>,
   'limit' | 'cursor'
 >;
+
+export type BulkAcknowledgment = Schemas['BulkAcknowledgeResponse'];
 
 export const alarmKeys = {
   all: ['alarms'] as const,
@@ -46,6 +49,11 @@ export function useAlarm(alarmId: string): UseQueryResult<Alarm> {
   });
 }
 
+function invalidateAlarmQueries(queryClient: QueryClient): void {
+  queryClient.invalidateQueries({ queryKey: siteKeys.all });
+  queryClient.invalidateQueries({ queryKey: alarmKeys.all });
+}
+
 /** Refetches after a refusal too, since a 409 means that someone else changed the alarm. */
 function useAlarmMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<Alarm>,
@@ -54,10 +62,7 @@ function useAlarmMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess: alarm => queryClient.setQueryData(alarmKeys.detail(alarm.id), alarm),
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey: siteKeys.all });
-      queryClient.invalidateQueries({ queryKey: alarmKeys.all });
-    },
+    onSettled: () => invalidateAlarmQueries(queryClient),
   });
 }
 
@@ -66,6 +71,14 @@ export function useAcknowledgeAlarm(alarmId: string): UseMutationResult<Alarm, E
   return useAlarmMutation(() =>
     getData(api.POST('/alarms/{alarm_id}/acknowledge', { params: { path: { alarm_id: alarmId } } })),
   );
+}
+
+export function useAcknowledgeAlarms(): UseMutationResult<BulkAcknowledgment, Error, string[]> {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: alarmIds => getData(api.POST('/alarms/acknowledge', { body: { alarmIds } })),
+    onSettled: () => invalidateAlarmQueries(queryClient),
+  });
 }
 
 export function useCloseAlarm(alarmId: string): UseMutationResult<Alarm, Error, Schemas['CloseRequest']> {

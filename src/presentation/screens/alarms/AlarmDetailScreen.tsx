@@ -12,6 +12,7 @@ import { Section } from '../../components/Section';
 import type { ScreenProps } from '../../navigation/types';
 import { AlarmSummaryCard } from './AlarmSummaryCard';
 import { AlarmTimeline } from './AlarmTimeline';
+import { AlarmTrendCard } from './AlarmTrendCard';
 import { CloseAlarmSheet } from './CloseAlarmSheet';
 import { useAlarmAction } from './useAlarmAction';
 
@@ -58,6 +59,7 @@ export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetai
           {alarm => (
             <>
               <AlarmSummaryCard alarm={alarm} />
+              {alarm.pointId && <AlarmTrendCard alarm={alarm} />}
               <RowGroup>
                 <ListRow
                   icon="water-drop"

@@ -64,3 +64,35 @@ test('Acknowledge is disabled while the phone is offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeDisabled();
 });
+
+async function selectAllAlarms() {
+  const alarms = [buildAlarm(), buildAlarm(), buildAlarm({ status: 'acknowledged' })];
+  const server = new InMemoryServer({ alarms });
+  server.handle('post', '/alarms/acknowledge', () => ({ acknowledgedCount: 2, alreadyHandled: [], unavailableCount: 0 }));
+  await renderApp(server);
+  await openTab('Alarms');
+  await pressButton('Select alarms');
+  await pressButton('Select all');
+  return server;
+}
+
+test('bulk acknowledgment sends the unacknowledged alarms in one request', async () => {
+  const server = await selectAllAlarms();
+
+  await pressButton('Acknowledge 2 alarms');
+
+  await screen.findByRole('button', { name: 'Alarm analysis' });
+  expect(server.requests.filter(request => request.route.endsWith('/acknowledge'))).toEqual([
+    { route: 'post /alarms/acknowledge', body: { alarmIds: [server.alarms[0].id, server.alarms[1].id] } },
+  ]);
+});
+
+test('a failed bulk acknowledgment keeps the selection', async () => {
+  const server = await selectAllAlarms();
+  server.failOnce('post', '/alarms/acknowledge', new Refusal(500, 'internal_error', 'Try again.'));
+
+  await pressButton('Acknowledge 2 alarms');
+
+  await screen.findByText('Try again.');
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+});

@@ -1,3 +1,5 @@
+import type { AlarmFilter } from '../../../data/queries/alarms';
+import { FilteredAlarmsScreen } from './FilteredAlarmsScreen';
 import type { ScreenMap } from '../../navigation/types';
 import { AlarmDetailScreen } from './AlarmDetailScreen';
 import { AlarmsScreen } from './AlarmsScreen';
@@ -5,9 +7,11 @@ import { AlarmsScreen } from './AlarmsScreen';
 export type AlarmRoutes = {
   Alarms: { siteId: string } | undefined;
   AlarmDetail: { alarmId: string };
+  FilteredAlarms: { title: string; subtitle: string; filter: AlarmFilter };
 };
 
 export const alarmScreens: ScreenMap<AlarmRoutes> = {
   Alarms: AlarmsScreen,
   AlarmDetail: AlarmDetailScreen,
+  FilteredAlarms: FilteredAlarmsScreen,
 };

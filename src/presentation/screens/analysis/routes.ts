@@ -1,10 +1,10 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import type { ScreenMap } from '../../navigation/types';
+import { AnalysisScreen } from './AnalysisScreen';
 
 export type AnalysisRoutes = {
   AlarmAnalysis: undefined;
 };
 
 export const analysisScreens: ScreenMap<AnalysisRoutes> = {
-  AlarmAnalysis: PendingScreen,
+  AlarmAnalysis: AnalysisScreen,
 };

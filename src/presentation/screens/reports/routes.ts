@@ -1,10 +1,10 @@
-import { PendingScreen } from '../../navigation/PendingScreen';
 import type { ScreenMap } from '../../navigation/types';
+import { MonthlyReportScreen } from './MonthlyReportScreen';
 
 export type ReportRoutes = {
-  MonthlyReport: { siteId: string } | undefined;
+  MonthlyReport: { siteId: string; month?: string } | undefined;
 };
 
 export const reportScreens: ScreenMap<ReportRoutes> = {
-  MonthlyReport: PendingScreen,
+  MonthlyReport: MonthlyReportScreen,
 };

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { COMPACT_SPACING, spacing } from '../../theme/tokens';
+
+export function ChartCard({ title, legend, children }: PropsWithChildren<{ title: string; legend?: ReactNode }>): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Row wrap gap={6} style={styles.header}>
+        <Text role="heading" weight="500" style={styles.title}>
+          {title}
+        </Text>
+        {legend}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: COMPACT_SPACING },
+  header: { marginBottom: spacing.xs },
+  title: { flexGrow: 1 },
+});
