@@ -87,7 +87,13 @@ test('a site that last reported 20 minutes ago is offline with an offline alarm'
   await expect(getButton(page, /^Site offline/)).toBeVisible();
 });
 
-test('bulk acknowledgment names the user who handled an alarm in the meantime', async ({ page, admin, operator, station, startApp }) => {
+test('bulk acknowledgment names the user who handled an alarm in the meantime', async ({
+  page,
+  admin,
+  operator,
+  station,
+  startApp,
+}) => {
   await station.sendReport({ readings: { level: 6 }, deviceStates: { pump1: 'fault' } });
   await startApp(operator);
   await getTab(page, 'Alarms').click();

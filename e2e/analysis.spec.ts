@@ -7,7 +7,10 @@ const DAY_MS = 86_400_000;
 
 /** The reports of an alarm that opens at `startAt` and closes automatically 30 minutes later. */
 function buildAlarmReports(startAt: number, peakLevel: number) {
-  return [peakLevel, 3, 3, 3].map((level, index) => ({ at: startAt + index * 10 * MINUTE_MS, readings: { level } }));
+  return [peakLevel, 3, 3, 3].map((level, index) => ({
+    at: startAt + index * 10 * MINUTE_MS,
+    readings: { level },
+  }));
 }
 
 test.beforeEach(async ({ page, operator, station, startApp }) => {
@@ -32,7 +35,9 @@ test('the figures follow the selected preset', async ({ page }) => {
 });
 
 test("a day's bar opens only the alarms of that day", async ({ page }) => {
-  await getButton(page, /^\w+ \d+: 1 alarm$/).first().click();
+  await getButton(page, /^\w+ \d+: 1 alarm$/)
+    .first()
+    .click();
 
   await expect(getButton(page, /^Wet well level high/)).toHaveText([/Warning.*5\.8 m/]);
 });

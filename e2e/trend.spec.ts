@@ -5,8 +5,16 @@ import { expect, test } from './support/fixtures';
 const MINUTE_MS = 60_000;
 
 test.beforeEach(async ({ page, operator, station, startApp }) => {
-  const levelsByAge = [[3000, -1], [200, 2], [190, 3], [20, 4], [10, 3]];
-  await station.sendReport(levelsByAge.map(([ageMin, level]) => ({ at: Date.now() - ageMin * MINUTE_MS, readings: { level } })));
+  const levelsByAge = [
+    [3000, -1],
+    [200, 2],
+    [190, 3],
+    [20, 4],
+    [10, 3],
+  ];
+  await station.sendReport(
+    levelsByAge.map(([ageMin, level]) => ({ at: Date.now() - ageMin * MINUTE_MS, readings: { level } })),
+  );
   await startApp(operator);
   await getButton(page, /Riverside Pump Room/).click();
   await getButton(page, 'Trend').click();

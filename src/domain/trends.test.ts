@@ -1,7 +1,13 @@
 import { buildTimeAxis, buildValueAxis, formatAverage, splitIntoSegments } from './trends';
 
 test('a gap starts a new segment', () => {
-  const samples = [false, false, true].map((isAfterGap, time) => ({ time, isAfterGap, min: 1, max: 1, avg: 1 }));
+  const samples = [false, false, true].map((isAfterGap, time) => ({
+    time,
+    isAfterGap,
+    min: 1,
+    max: 1,
+    avg: 1,
+  }));
 
   expect(splitIntoSegments(samples).map(segment => segment.length)).toEqual([2, 1]);
 });

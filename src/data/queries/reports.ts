@@ -21,7 +21,9 @@ export function useMonthlyReport(month: string, siteId: string | undefined): Pag
     queryKey: ['reports', month, siteId],
     async queryFn({ pageParam: cursor }): Promise<ReportPage> {
       const query = { month, siteId, cursor, limit: PAGE_SIZE };
-      const { sites, totals, nextCursor } = await getData(api.GET('/monthly-reports', { params: { query } }));
+      const body = await getData(api.GET('/monthly-reports', { params: { query } }));
+      // The generated type also covers the route's XLSX format.
+      const { sites, totals, nextCursor } = body as Schemas['MonthlyReportResponse'];
       return { items: sites.map(site => ({ ...site, id: site.siteId })), totals, nextCursor };
     },
     ...cursorPaging,

@@ -6,7 +6,9 @@ import type { Schemas } from '../api/types';
 import { useServices } from '../ServicesContext';
 
 export type Trend = Schemas['TrendResponse'];
-export type TrendRange = NonNullable<NonNullable<operations['get_point_trend']['parameters']['query']>['range']>;
+export type TrendRange = NonNullable<
+  NonNullable<operations['get_point_trend']['parameters']['query']>['range']
+>;
 
 const REFETCH_INTERVAL_MS = 60_000;
 
@@ -20,7 +22,9 @@ export function usePointTrend(pointId: string, range: TrendRange): UseQueryResul
   return useQuery({
     queryKey: trendKeys.point(pointId, range),
     queryFn: () =>
-      getData(api.GET('/points/{point_id}/trend', { params: { path: { point_id: pointId }, query: { range } } })),
+      getData(
+        api.GET('/points/{point_id}/trend', { params: { path: { point_id: pointId }, query: { range } } }),
+      ),
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 }

@@ -9,7 +9,9 @@ export function FractionBar({ fraction, tone = 'primary' }: { fraction: number; 
   const theme = useTheme();
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: theme.border }]}>
-      <View style={[styles.bar, { backgroundColor: theme.tones[tone].graphic, width: `${fraction * 100}%` }]} />
+      <View
+        style={[styles.bar, { backgroundColor: theme.tones[tone].graphic, width: `${fraction * 100}%` }]}
+      />
     </View>
   );
 }

@@ -12,10 +12,22 @@ interface StepperProps extends PropsWithChildren {
 }
 
 /** Previous and next buttons around the current item, such as a month. */
-export function Stepper({ previousLabel, nextLabel, hasPrevious = true, hasNext = true, onStep, children }: StepperProps): ReactNode {
+export function Stepper({
+  previousLabel,
+  nextLabel,
+  hasPrevious = true,
+  hasNext = true,
+  onStep,
+  children,
+}: StepperProps): ReactNode {
   return (
     <Row gap={0}>
-      <IconButton icon="chevron-left" label={previousLabel} disabled={!hasPrevious} onPress={() => onStep(-1)} />
+      <IconButton
+        icon="chevron-left"
+        label={previousLabel}
+        disabled={!hasPrevious}
+        onPress={() => onStep(-1)}
+      />
       <Column fill>{children}</Column>
       <IconButton icon="chevron-right" label={nextLabel} disabled={!hasNext} onPress={() => onStep(1)} />
     </Row>

@@ -1,6 +1,53 @@
 import { defineResource } from '../defineResource';
 
 export const reports = defineResource({
-en: {
-title: 'Monthly report', previousMonth: 'Previous month', nextMonth: 'Next month', monthToDate: 'Month to date', alarmsByLevel: 'Alarms by level', eventsByType: 'Events by type', noAlarms: 'No alarms', eventCount_one: '{{count}} event', eventCount_other: '{{count}} events', completeness: 'Data completeness', points: 'Points', outOfRange: '{{count}} of {{total}} out of range', noReadings: 'No readings in this month', definitions: 'Out of range uses the limits that apply now. Data completeness is the share of hours with data, allowing for each point’s reporting interval.', runtime: 'Device runtime', startCount_one: '{{count}} start', startCount_other: '{{count}} starts', hourUnit: 'h', export: { workbook: 'Export report as XLSX', preparing: 'Preparing the file…', needsConnection: 'Exporting needs a connection to the server.' } }, zh: {
-title: '运行月报', previousMonth: '上个月', nextMonth: '下个月', monthToDate: '本月至今', alarmsByLevel: '报警级别', eventsByType: '事件类型', noAlarms: '无报警', eventCount_other: '事件 {{count}}', completeness: '数据完整率', points: '测点数据', outOfRange: '越限 {{count}} / {{total}} 条', noReadings: '该月没有数据', definitions: '越限按测点当前的上下限统计。数据完整率为有数据的小时数占比，已考虑各测点的上报间隔。', runtime: '设备运行时长', startCount_other: '启动 {{count}} 次', hourUnit: '小时', export: { workbook: '导出月报（XLSX）', preparing: '正在生成文件…', needsConnection: '导出需要连接服务器。' } } });
+  en: {
+    title: 'Monthly report',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    monthToDate: 'Month to date',
+    alarmsByLevel: 'Alarms by level',
+    eventsByType: 'Events by type',
+    noAlarms: 'No alarms',
+    eventCount_one: '{{count}} event',
+    eventCount_other: '{{count}} events',
+    completeness: 'Data completeness',
+    points: 'Points',
+    outOfRange: '{{count}} of {{total}} out of range',
+    noReadings: 'No readings in this month',
+    definitions:
+      'Out of range uses the limits that apply now. Data completeness is the share of hours with data, allowing for each point’s reporting interval.',
+    runtime: 'Device runtime',
+    startCount_one: '{{count}} start',
+    startCount_other: '{{count}} starts',
+    hourUnit: 'h',
+    export: {
+      workbook: 'Export report as XLSX',
+      preparing: 'Preparing the file…',
+      needsConnection: 'Exporting needs a connection to the server.',
+    },
+  },
+  zh: {
+    title: '月度报告',
+    previousMonth: '上个月',
+    nextMonth: '下个月',
+    monthToDate: '本月至今',
+    alarmsByLevel: '报警级别',
+    eventsByType: '事件类型',
+    noAlarms: '无报警',
+    eventCount_other: '事件 {{count}}',
+    completeness: '数据完整率',
+    points: '测点数据',
+    outOfRange: '越限 {{count}} / {{total}} 条',
+    noReadings: '该月没有数据',
+    definitions: '越限按测点当前的上下限统计。数据完整率为有数据的小时数占比，已考虑各测点的上报间隔。',
+    runtime: '设备运行时长',
+    startCount_other: '启动 {{count}} 次',
+    hourUnit: '小时',
+    export: {
+      workbook: '导出月报（XLSX）',
+      preparing: '正在生成文件…',
+      needsConnection: '导出需要连接服务器。',
+    },
+  },
+});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../../data/api/types';
 import { useAlarmTrend } from '../../../data/queries/trends';
-import { Notice, ErrorNotice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { getUsableData } from '../../components/QueryState';
 import { Skeleton } from '../../components/Skeleton';
 import { ChartCard } from '../analysis/ChartCard';
@@ -29,7 +29,13 @@ export function AlarmTrendCard({ alarm }: { alarm: Alarm }): ReactNode {
       {!trend && <ErrorNotice error={trendQuery.error} onRetry={() => trendQuery.refetch()} />}
       {trend?.readingCount === 0 && <Notice tone="neutral" message={t('trend.noReadings')} />}
       {trend && trend.readingCount > 0 && (
-        <TrendChart trend={trend} thresholds={thresholds} unit={alarm.unit} height={CHART_HEIGHT} initialTime={Date.parse(alarm.startAt)} />
+        <TrendChart
+          trend={trend}
+          thresholds={thresholds}
+          unit={alarm.unit}
+          height={CHART_HEIGHT}
+          initialTime={Date.parse(alarm.startAt)}
+        />
       )}
     </ChartCard>
   );

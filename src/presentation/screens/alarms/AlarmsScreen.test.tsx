@@ -68,7 +68,11 @@ test('Acknowledge is disabled while the phone is offline', async () => {
 async function selectAllAlarms() {
   const alarms = [buildAlarm(), buildAlarm(), buildAlarm({ status: 'acknowledged' })];
   const server = new InMemoryServer({ alarms });
-  server.handle('post', '/alarms/acknowledge', () => ({ acknowledgedCount: 2, alreadyHandled: [], unavailableCount: 0 }));
+  server.handle('post', '/alarms/acknowledge', () => ({
+    acknowledgedCount: 2,
+    alreadyHandled: [],
+    unavailableCount: 0,
+  }));
   await renderApp(server);
   await openTab('Alarms');
   await pressButton('Select alarms');

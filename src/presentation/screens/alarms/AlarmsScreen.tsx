@@ -5,26 +5,26 @@ import type { Alarm } from '../../../data/api/types';
 import { buildAlarmsExport } from '../../../data/exports';
 import { alarmKeys, type BulkAcknowledgment, useAlarms } from '../../../data/queries/alarms';
 import { useIsOnline } from '../../../data/ServicesContext';
-import type { IconButtonProps } from '../../components/IconButton';
-import { useExport } from '../../hooks/useExport';
-import { BulkAcknowledgeBar } from './BulkAcknowledgeBar';
-import { SelectableAlarmRow } from './SelectableAlarmRow';
-import { SiteFilterPill } from './SiteFilterPill';
-import { countSkippedAlarms, SkippedAlarmsSheet } from './SkippedAlarmsSheet';
-import { useAlarmSelection } from './useAlarmSelection';
 import { EmptyState } from '../../components/EmptyState';
+import type { IconButtonProps } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectPill } from '../../components/Select';
+import { useExport } from '../../hooks/useExport';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
 import { AlarmCard } from './AlarmCard';
 import { ALARM_LEVELS } from './appearance';
+import { BulkAcknowledgeBar } from './BulkAcknowledgeBar';
 import { CloseAlarmSheet } from './CloseAlarmSheet';
+import { SelectableAlarmRow } from './SelectableAlarmRow';
+import { SiteFilterPill } from './SiteFilterPill';
+import { countSkippedAlarms, SkippedAlarmsSheet } from './SkippedAlarmsSheet';
+import { useAlarmSelection } from './useAlarmSelection';
 
 type AlarmView = 'active' | 'history';
 
@@ -119,12 +119,19 @@ export function AlarmsScreen({ navigation, route }: ScreenProps<'Alarms'>): Reac
     if (selectedIds) {
       return [{ icon: 'close', label: t('common.cancel'), onPress: () => setSelectedIds(null) }];
     }
-    const openAnalysis: IconButtonProps = { icon: 'insights', label: t('analysis.title'), onPress: () => navigation.push('AlarmAnalysis') };
+    const openAnalysis: IconButtonProps = {
+      icon: 'insights',
+      label: t('analysis.title'),
+      onPress: () => navigation.push('AlarmAnalysis'),
+    };
     if (isHistory) {
       return [csvExport.action, openAnalysis];
     }
     return selectableIds.length > 1
-      ? [{ icon: 'checklist', label: t('alarms.bulk.select'), onPress: () => setSelectedIds([]) }, openAnalysis]
+      ? [
+          { icon: 'checklist', label: t('alarms.bulk.select'), onPress: () => setSelectedIds([]) },
+          openAnalysis,
+        ]
       : [openAnalysis];
   }
 
@@ -153,7 +160,11 @@ export function AlarmsScreen({ navigation, route }: ScreenProps<'Alarms'>): Reac
         query={alarmsQuery}
         renderItem={alarm =>
           selectedIds ? (
-            <SelectableAlarmRow alarm={alarm} isSelected={selectedIds.includes(alarm.id)} onToggle={() => toggleAlarm(alarm.id)} />
+            <SelectableAlarmRow
+              alarm={alarm}
+              isSelected={selectedIds.includes(alarm.id)}
+              onToggle={() => toggleAlarm(alarm.id)}
+            />
           ) : (
             <AlarmCard alarm={alarm} onRequestClose={setAlarmToClose} />
           )
@@ -163,7 +174,9 @@ export function AlarmsScreen({ navigation, route }: ScreenProps<'Alarms'>): Reac
         header={
           <Column gap={spacing.xs}>
             {!selectedIds && <AlarmFilters filter={filter} activeCount={activeCount} onChange={setFilter} />}
-            {!isOnline && !isHistory && Boolean(activeCount) && <Notice tone="neutral" message={t('alarms.needsConnection')} />}
+            {!isOnline && !isHistory && Boolean(activeCount) && (
+              <Notice tone="neutral" message={t('alarms.needsConnection')} />
+            )}
           </Column>
         }
       />

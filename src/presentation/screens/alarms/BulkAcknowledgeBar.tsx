@@ -18,7 +18,12 @@ interface BulkAcknowledgeBarProps {
   onAcknowledged: (result: BulkAcknowledgment) => void;
 }
 
-export function BulkAcknowledgeBar({ selectableIds, selectedIds, onChange, onAcknowledged }: BulkAcknowledgeBarProps): ReactNode {
+export function BulkAcknowledgeBar({
+  selectableIds,
+  selectedIds,
+  onChange,
+  onAcknowledged,
+}: BulkAcknowledgeBarProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const acknowledge = useAcknowledgeAlarms();
@@ -36,7 +41,11 @@ export function BulkAcknowledgeBar({ selectableIds, selectedIds, onChange, onAck
         />
         <Button
           size="large"
-          label={selectedIds.length > 0 ? t('alarms.bulk.acknowledge', { count: selectedIds.length }) : t('alarms.bulk.noneSelected')}
+          label={
+            selectedIds.length > 0
+              ? t('alarms.bulk.acknowledge', { count: selectedIds.length })
+              : t('alarms.bulk.noneSelected')
+          }
           disabled={!isOnline || selectedIds.length === 0}
           isLoading={acknowledge.isPending}
           onPress={() => acknowledge.mutate(selectedIds, { onSuccess: onAcknowledged })}

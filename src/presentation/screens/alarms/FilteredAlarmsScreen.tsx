@@ -20,7 +20,13 @@ export function FilteredAlarmsScreen({ route }: ScreenProps<'FilteredAlarms'>): 
   const [alarmToClose, setAlarmToClose] = useState<Alarm | null>(null);
   const csvExport = useExport(t('alarms.export'), buildAlarmsExport(`${title} ${subtitle}`, filter));
   return (
-    <Screen title={title} subtitle={subtitle} actions={[csvExport.action]} footer={csvExport.notice} dataUpdatedAt={alarmsQuery.dataUpdatedAt}>
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      actions={[csvExport.action]}
+      footer={csvExport.notice}
+      dataUpdatedAt={alarmsQuery.dataUpdatedAt}
+    >
       <PagedList
         query={alarmsQuery}
         renderItem={alarm => <AlarmCard alarm={alarm} onRequestClose={setAlarmToClose} />}

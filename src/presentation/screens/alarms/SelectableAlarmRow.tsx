@@ -35,7 +35,9 @@ export function SelectableAlarmRow({ alarm, isSelected, onToggle }: SelectableAl
             {getAlarmTitle(t, alarm)}
           </Text>
           <Text size="small" color="text2">
-            {alarm.value === null ? alarm.siteName : `${alarm.siteName} · ${formatQuantity(alarm.value, alarm.unit)}`}
+            {alarm.value === null
+              ? alarm.siteName
+              : `${alarm.siteName} · ${formatQuantity(alarm.value, alarm.unit)}`}
           </Text>
           {alarm.ackBy && (
             <Text size="caption" color="text3">

@@ -14,7 +14,10 @@ interface SiteFilterPillProps {
 export function SiteFilterPill({ siteId, onChange }: SiteFilterPillProps): ReactNode {
   const { t } = useTranslation();
   const sites = useSites().data;
-  const siteOptions = useMemo(() => sortByName(sites ?? []).map(site => ({ value: site.id, label: site.name })), [sites]);
+  const siteOptions = useMemo(
+    () => sortByName(sites ?? []).map(site => ({ value: site.id, label: site.name })),
+    [sites],
+  );
   return (
     <SelectPill
       label={t('alarms.siteFilter')}

@@ -15,7 +15,13 @@ export function countSkippedAlarms(result: BulkAcknowledgment): number {
 }
 
 /** Says what happened to each selected alarm that a bulk acknowledgment left unchanged. */
-export function SkippedAlarmsSheet({ result, onClose }: { result: BulkAcknowledgment; onClose: () => void }): ReactNode {
+export function SkippedAlarmsSheet({
+  result,
+  onClose,
+}: {
+  result: BulkAcknowledgment;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
   return (
@@ -29,11 +35,15 @@ export function SkippedAlarmsSheet({ result, onClose }: { result: BulkAcknowledg
         <Column key={alarm.id}>
           <Text weight="500">{`${getAlarmTitle(t, alarm)} · ${alarm.siteName}`}</Text>
           <Text size="small" color="text2">
-            {alarm.status === 'closed' ? describeClosure(t, alarm, user.id) : describeAcknowledgment(t, alarm, user.id)}
+            {alarm.status === 'closed'
+              ? describeClosure(t, alarm, user.id)
+              : describeAcknowledgment(t, alarm, user.id)}
           </Text>
         </Column>
       ))}
-      {result.unavailableCount > 0 && <Notice tone="neutral" message={t('alarms.bulk.unavailable', { count: result.unavailableCount })} />}
+      {result.unavailableCount > 0 && (
+        <Notice tone="neutral" message={t('alarms.bulk.unavailable', { count: result.unavailableCount })} />
+      )}
       <Button size="large" label={t('common.done')} onPress={onClose} />
     </Sheet>
   );

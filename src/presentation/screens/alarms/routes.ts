@@ -1,8 +1,8 @@
 import type { AlarmFilter } from '../../../data/queries/alarms';
-import { FilteredAlarmsScreen } from './FilteredAlarmsScreen';
 import type { ScreenMap } from '../../navigation/types';
 import { AlarmDetailScreen } from './AlarmDetailScreen';
 import { AlarmsScreen } from './AlarmsScreen';
+import { FilteredAlarmsScreen } from './FilteredAlarmsScreen';
 
 export type AlarmRoutes = {
   Alarms: { siteId: string } | undefined;

@@ -26,6 +26,8 @@ export function useAlarmSelection(): AlarmSelection {
     }, [isSelecting]),
   );
   const toggleAlarm = (alarmId: string): void =>
-    setSelectedIds(ids => ids && (ids.includes(alarmId) ? ids.filter(id => id !== alarmId) : [...ids, alarmId]));
+    setSelectedIds(
+      ids => ids && (ids.includes(alarmId) ? ids.filter(id => id !== alarmId) : [...ids, alarmId]),
+    );
   return { selectedIds, setSelectedIds, toggleAlarm };
 }

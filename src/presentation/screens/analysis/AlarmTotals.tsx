@@ -10,12 +10,21 @@ import { ALARM_LEVEL_TONES, ALARM_LEVELS } from '../alarms/appearance';
 
 type LevelCounts = Schemas['LevelCounts'];
 
-export function AlarmTotals({ counts, meanTimeToCloseS }: { counts: LevelCounts; meanTimeToCloseS: number | null }): ReactNode {
+export function AlarmTotals({
+  counts,
+  meanTimeToCloseS,
+}: {
+  counts: LevelCounts;
+  meanTimeToCloseS: number | null;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Row>
       <StatTile label={t('analysis.raised')} value={String(counts.critical + counts.warning + counts.info)} />
-      <StatTile label={t('analysis.meanTimeToClose')} value={meanTimeToCloseS === null ? '–' : formatDuration(t, meanTimeToCloseS * 1000)} />
+      <StatTile
+        label={t('analysis.meanTimeToClose')}
+        value={meanTimeToCloseS === null ? '–' : formatDuration(t, meanTimeToCloseS * 1000)}
+      />
     </Row>
   );
 }
@@ -24,6 +33,10 @@ export function AlarmTotals({ counts, meanTimeToCloseS }: { counts: LevelCounts;
 export function LevelCountPills({ counts }: { counts: LevelCounts }): ReactNode {
   const { t } = useTranslation();
   return ALARM_LEVELS.filter(level => counts[level] > 0).map(level => (
-    <Pill key={level} tone={ALARM_LEVEL_TONES[level]} label={t('analysis.labelledCount', { count: counts[level], label: t(`alarms.levels.${level}`) })} />
+    <Pill
+      key={level}
+      tone={ALARM_LEVEL_TONES[level]}
+      label={t('analysis.labelledCount', { count: counts[level], label: t(`alarms.levels.${level}`) })}
+    />
   ));
 }

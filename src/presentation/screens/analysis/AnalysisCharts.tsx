@@ -17,14 +17,22 @@ export function AnalysisCharts({ analysis }: { analysis: Analysis }): ReactNode 
   if (analysis.totalCount === 0) {
     return (
       <Card>
-        <EmptyState icon="check-circle" tone="success" title={t('analysis.noAlarms')} description={t('analysis.noAlarmsDescription')} />
+        <EmptyState
+          icon="check-circle"
+          tone="success"
+          title={t('analysis.noAlarms')}
+          description={t('analysis.noAlarmsDescription')}
+        />
       </Card>
     );
   }
   return (
     <>
       <ChartCard title={t('analysis.byDay')} legend={<LevelCountPills counts={analysis.countsByLevel} />}>
-        <DayChart days={analysis.countsByDay} onOpenDay={date => openAlarms(t('analysis.raised'), { from: date, to: date })} />
+        <DayChart
+          days={analysis.countsByDay}
+          onOpenDay={date => openAlarms(t('analysis.raised'), { from: date, to: date })}
+        />
       </ChartCard>
       <RankingCard
         title={t('analysis.topPoints')}

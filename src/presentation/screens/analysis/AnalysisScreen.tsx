@@ -26,7 +26,8 @@ export function AnalysisScreen(): ReactNode {
   const analysisQuery = useAlarmAnalysis(range);
   useRefetchOnFocus(analysisKeys.all);
   const loadedAnalysis = getUsableData(analysisQuery);
-  const dates = 'from' in range ? range : loadedAnalysis && { from: loadedAnalysis.from, to: loadedAnalysis.to };
+  const dates =
+    'from' in range ? range : loadedAnalysis && { from: loadedAnalysis.from, to: loadedAnalysis.to };
   const csvExport = useExport(
     t('alarms.export'),
     dates && loadedAnalysis?.totalCount
@@ -49,7 +50,9 @@ export function AnalysisScreen(): ReactNode {
             { value: 'custom', label: t('analysis.custom') },
           ]}
           value={'dayCount' in range ? String(range.dayCount) : 'custom'}
-          onChange={value => (value === 'custom' ? setIsPickerOpen(true) : setRange({ dayCount: Number(value) }))}
+          onChange={value =>
+            value === 'custom' ? setIsPickerOpen(true) : setRange({ dayCount: Number(value) })
+          }
         />
         <QueryContent query={analysisQuery} skeletonHeights={[72, 180, 240]}>
           {analysis => (

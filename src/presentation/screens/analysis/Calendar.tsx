@@ -21,7 +21,12 @@ const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 // Every month gets six rows, so that the buttons around the calendar do not move.
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
 
-function DayCell({ day, range, isSelectable, onSelect }: Omit<CalendarProps, 'month'> & { day: Date }): ReactNode {
+function DayCell({
+  day,
+  range,
+  isSelectable,
+  onSelect,
+}: Omit<CalendarProps, 'month'> & { day: Date }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const date = formatIsoDate(day);
@@ -34,7 +39,12 @@ function DayCell({ day, range, isSelectable, onSelect }: Omit<CalendarProps, 'mo
       aria-selected={isInRange}
       disabled={disabled}
       onPress={() => onSelect(date)}
-      style={[styles.cell, isInRange && styles.inRange, isEndpoint && styles.endpoint, disabled && styles.disabled]}
+      style={[
+        styles.cell,
+        isInRange && styles.inRange,
+        isEndpoint && styles.endpoint,
+        disabled && styles.disabled,
+      ]}
     >
       <Text weight={isEndpoint ? '700' : '400'} color={isEndpoint ? 'onPrimary' : 'text1'}>
         {day.getDate()}
@@ -60,7 +70,11 @@ export function Calendar({ month, ...cellProps }: CalendarProps): ReactNode {
         <Row key={weekIndex} gap={0}>
           {WEEKDAYS.map((weekday, dayIndex) => {
             const day = addDays(firstMonday, weekIndex * WEEKDAYS.length + dayIndex);
-            return isSameMonth(day, month) ? <DayCell key={weekday} day={day} {...cellProps} /> : <View key={weekday} style={styles.cell} />;
+            return isSameMonth(day, month) ? (
+              <DayCell key={weekday} day={day} {...cellProps} />
+            ) : (
+              <View key={weekday} style={styles.cell} />
+            );
           })}
         </Row>
       ))}

@@ -6,7 +6,11 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { COMPACT_SPACING, spacing } from '../../theme/tokens';
 
-export function ChartCard({ title, legend, children }: PropsWithChildren<{ title: string; legend?: ReactNode }>): ReactNode {
+export function ChartCard({
+  title,
+  legend,
+  children,
+}: PropsWithChildren<{ title: string; legend?: ReactNode }>): ReactNode {
   return (
     <Card style={styles.card}>
       <Row wrap gap={6} style={styles.header}>

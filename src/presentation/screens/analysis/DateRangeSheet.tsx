@@ -2,7 +2,13 @@ import { parseISO } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildDateRange, countDays, type DateRange, formatIsoDate, MAX_ANALYSIS_DAY_COUNT } from '../../../domain/dateRanges';
+import {
+  buildDateRange,
+  countDays,
+  type DateRange,
+  formatIsoDate,
+  MAX_ANALYSIS_DAY_COUNT,
+} from '../../../domain/dateRanges';
 import { Column } from '../../components/Layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { ConfirmSheet } from '../../components/Sheet';
@@ -38,7 +44,9 @@ export function DateRangeSheet({ initialRange, onApply, onClose }: DateRangeShee
     <ConfirmSheet
       icon="date-range"
       title={formatDateRange(t, range, now)}
-      description={t(anchorDate === null ? 'analysis.pickFirstDay' : 'analysis.pickLastDay', { count: MAX_ANALYSIS_DAY_COUNT })}
+      description={t(anchorDate === null ? 'analysis.pickFirstDay' : 'analysis.pickLastDay', {
+        count: MAX_ANALYSIS_DAY_COUNT,
+      })}
       confirmLabel={t('analysis.showDays', { count: countDays(range) })}
       onConfirm={() => onApply({ from: range.from, to: range.to })}
       onClose={onClose}

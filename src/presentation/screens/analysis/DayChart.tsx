@@ -32,7 +32,10 @@ function useDayLabels(): { getDateLabel(day: Day): string; getBarLabel(day: Day)
     const time = parseISO(day.date).getTime();
     return formatDay(t, time, time);
   };
-  return { getDateLabel, getBarLabel: day => t('analysis.bar', { label: getDateLabel(day), count: day.count }) };
+  return {
+    getDateLabel,
+    getBarLabel: day => t('analysis.bar', { label: getDateLabel(day), count: day.count }),
+  };
 }
 
 function StackedBar({ day, maxCount }: { day: Day; maxCount: number }): ReactNode {
@@ -54,7 +57,13 @@ function WideBars({ days, maxCount, onOpenDay }: DayChartProps & { maxCount: num
   return (
     <Row gap={0} align="stretch" style={styles.wideBars}>
       {days.map(day => (
-        <Touchable key={day.date} aria-label={getBarLabel(day)} disabled={day.count === 0} onPress={() => onOpenDay(day.date)} style={[styles.column, styles.wideColumn]}>
+        <Touchable
+          key={day.date}
+          aria-label={getBarLabel(day)}
+          disabled={day.count === 0}
+          onPress={() => onOpenDay(day.date)}
+          style={[styles.column, styles.wideColumn]}
+        >
           <Text size="caption" color="text3">
             {day.count}
           </Text>
@@ -83,7 +92,11 @@ function NarrowBars({ days, maxCount, onOpenDay }: DayChartProps & { maxCount: n
             key={day.date}
             focusable={false}
             onPress={() => (index === selectedIndex ? onOpenDay(day.date) : setSelectedIndex(index))}
-            style={[styles.column, styles.narrowColumn, index === selectedIndex && { backgroundColor: theme.border }]}
+            style={[
+              styles.column,
+              styles.narrowColumn,
+              index === selectedIndex && { backgroundColor: theme.border },
+            ]}
           >
             <StackedBar day={day} maxCount={maxCount} />
           </Touchable>
@@ -103,7 +116,12 @@ function NarrowBars({ days, maxCount, onOpenDay }: DayChartProps & { maxCount: n
         hasNext={selectedIndex < days.length - 1}
         onStep={step => setSelectedIndex(selectedIndex + step)}
       >
-        <Button variant="tinted" label={getBarLabel(selectedDay)} disabled={selectedDay.count === 0} onPress={() => onOpenDay(selectedDay.date)} />
+        <Button
+          variant="tinted"
+          label={getBarLabel(selectedDay)}
+          disabled={selectedDay.count === 0}
+          onPress={() => onOpenDay(selectedDay.date)}
+        />
       </Stepper>
     </Column>
   );

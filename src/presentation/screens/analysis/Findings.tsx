@@ -21,7 +21,14 @@ export function LongOpenAlarms({ analysis }: { analysis: Analysis }): ReactNode 
   return (
     <Section
       title={t('analysis.longOpen')}
-      trailing={isTruncated && <Pill tone="warning" label={t('analysis.oldest', { count: longOpenAlarms.length, total: longOpenCount })} />}
+      trailing={
+        isTruncated && (
+          <Pill
+            tone="warning"
+            label={t('analysis.oldest', { count: longOpenAlarms.length, total: longOpenCount })}
+          />
+        )
+      }
     >
       {longOpenCount === 0 ? (
         <Notice tone="success" message={t('analysis.noLongOpen')} />

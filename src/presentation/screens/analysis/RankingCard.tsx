@@ -22,7 +22,13 @@ const INITIAL_ENTRY_COUNT = 5;
 const ENTRY_COUNT_STEP = 20;
 
 /** Horizontal bars, scaled to the largest count. Renders nothing without entries. */
-export function RankingCard({ title, entries }: { title: string; entries: readonly RankingEntry[] }): ReactNode {
+export function RankingCard({
+  title,
+  entries,
+}: {
+  title: string;
+  entries: readonly RankingEntry[];
+}): ReactNode {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
   if (entries.length === 0) {
@@ -32,7 +38,12 @@ export function RankingCard({ title, entries }: { title: string; entries: readon
   return (
     <ChartCard title={title}>
       {entries.slice(0, visibleCount).map(({ id, label, count, tone, onPress }) => (
-        <Touchable key={id} aria-label={t('analysis.bar', { label, count })} onPress={onPress} style={styles.entry}>
+        <Touchable
+          key={id}
+          aria-label={t('analysis.bar', { label, count })}
+          onPress={onPress}
+          style={styles.entry}
+        >
           <Row>
             <Text size="small" color="text2" numberOfLines={2} style={styles.label}>
               {label}
@@ -45,7 +56,11 @@ export function RankingCard({ title, entries }: { title: string; entries: readon
         </Touchable>
       ))}
       {entries.length > visibleCount && (
-        <Button variant="text" label={t('analysis.showMore')} onPress={() => setVisibleCount(visibleCount + ENTRY_COUNT_STEP)} />
+        <Button
+          variant="text"
+          label={t('analysis.showMore')}
+          onPress={() => setVisibleCount(visibleCount + ENTRY_COUNT_STEP)}
+        />
       )}
     </ChartCard>
   );

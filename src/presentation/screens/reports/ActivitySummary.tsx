@@ -16,10 +16,17 @@ export function ActivitySummary({ activity }: { activity: Schemas['Activity'] })
     <>
       <AlarmTotals counts={alarmCounts} meanTimeToCloseS={meanTimeToCloseS} />
       <ChartCard title={t('reports.alarmsByLevel')}>
-        <Figures figures={ALARM_LEVELS.map(level => ({ label: t(`alarms.levels.${level}`), value: alarmCounts[level] }))} />
+        <Figures
+          figures={ALARM_LEVELS.map(level => ({
+            label: t(`alarms.levels.${level}`),
+            value: alarmCounts[level],
+          }))}
+        />
       </ChartCard>
       <ChartCard title={t('reports.eventsByType')}>
-        <Figures figures={EVENT_TYPES.map(type => ({ label: t(`events.types.${type}`), value: eventCounts[type] }))} />
+        <Figures
+          figures={EVENT_TYPES.map(type => ({ label: t(`events.types.${type}`), value: eventCounts[type] }))}
+        />
       </ChartCard>
     </>
   );

@@ -4,7 +4,11 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 
 /** Labelled figures in equal columns, for use inside a card. */
-export function Figures({ figures }: { figures: readonly { label: string; value: string | number }[] }): ReactNode {
+export function Figures({
+  figures,
+}: {
+  figures: readonly { label: string; value: string | number }[];
+}): ReactNode {
   return (
     <Row align="flex-start">
       {figures.map(({ label, value }) => (

@@ -27,25 +27,45 @@ export function MonthlyReportScreen({ navigation, route }: ScreenProps<'MonthlyR
   const { t } = useTranslation();
   const now = useNow();
   const [siteId, setSiteId] = useState(route.params?.siteId);
-  const [monthDate, setMonthDate] = useState(() => (route.params?.month ? parseISO(route.params.month) : new Date(now)));
+  const [monthDate, setMonthDate] = useState(() =>
+    route.params?.month ? parseISO(route.params.month) : new Date(now),
+  );
   const month = format(monthDate, 'yyyy-MM');
   const reportQuery = useMonthlyReport(month, siteId);
   const firstPage = getUsableData(reportQuery)?.pages[0];
   const report = firstPage?.items.length ? firstPage : undefined;
   const scopeName = siteId ? report?.items[0].siteName : t('alarms.allSites');
-  const xlsxExport = useExport(t('reports.export.workbook'), report && buildReportExport(`${t('reports.title')} ${month} ${scopeName}`, month, siteId));
+  const xlsxExport = useExport(
+    t('reports.export.workbook'),
+    report && buildReportExport(`${t('reports.title')} ${month} ${scopeName}`, month, siteId),
+  );
 
   return (
-    <Screen title={t('reports.title')} subtitle={scopeName} actions={[xlsxExport.action]} footer={xlsxExport.notice} dataUpdatedAt={reportQuery.dataUpdatedAt}>
+    <Screen
+      title={t('reports.title')}
+      subtitle={scopeName}
+      actions={[xlsxExport.action]}
+      footer={xlsxExport.notice}
+      dataUpdatedAt={reportQuery.dataUpdatedAt}
+    >
       <PagedList
         query={reportQuery}
         skeletonHeights={[72, 96, 96, 132]}
-        emptyState={<EmptyState icon="summarize" title={t('sites.emptyTitle')} description={t('sites.emptyDescription')} />}
+        emptyState={
+          <EmptyState
+            icon="summarize"
+            title={t('sites.emptyTitle')}
+            description={t('sites.emptyDescription')}
+          />
+        }
         renderItem={site =>
           siteId ? (
             <SiteReportDetails site={site} />
           ) : (
-            <SiteReportCard site={site} onPress={() => navigation.push('MonthlyReport', { siteId: site.id, month })} />
+            <SiteReportCard
+              site={site}
+              onPress={() => navigation.push('MonthlyReport', { siteId: site.id, month })}
+            />
           )
         }
         header={
@@ -56,7 +76,9 @@ export function MonthlyReportScreen({ navigation, route }: ScreenProps<'MonthlyR
               </Card>
               <Row wrap justify="space-between">
                 <SiteFilterPill siteId={siteId} onChange={setSiteId} />
-                {isSameMonth(monthDate, now) && <Pill tone="neutral" icon="schedule" label={t('reports.monthToDate')} />}
+                {isSameMonth(monthDate, now) && (
+                  <Pill tone="neutral" icon="schedule" label={t('reports.monthToDate')} />
+                )}
               </Row>
             </Column>
             {report && <ActivitySummary activity={report.totals} />}

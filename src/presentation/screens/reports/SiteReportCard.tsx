@@ -25,7 +25,11 @@ export function SiteReportCard({ site, onPress }: { site: SiteReport; onPress: (
           <Icon name="chevron-right" color="text3" />
         </Row>
         <Row wrap gap={6}>
-          {hasAlarms ? <LevelCountPills counts={site.alarmCounts} /> : <Pill tone="success" label={t('reports.noAlarms')} />}
+          {hasAlarms ? (
+            <LevelCountPills counts={site.alarmCounts} />
+          ) : (
+            <Pill tone="success" label={t('reports.noAlarms')} />
+          )}
           <Pill tone="neutral" label={t('reports.eventCount', { count: eventCount })} />
         </Row>
         {site.completeness !== null && <Completeness fraction={site.completeness} />}

@@ -24,7 +24,14 @@ function PointReportCard({ point }: { point: Schemas['PointReport'] }): ReactNod
   return (
     <ChartCard
       title={getPointLabel(point)}
-      legend={outOfRangeCount > 0 && <Pill tone="danger" label={t('reports.outOfRange', { count: outOfRangeCount, total: readingCount })} />}
+      legend={
+        outOfRangeCount > 0 && (
+          <Pill
+            tone="danger"
+            label={t('reports.outOfRange', { count: outOfRangeCount, total: readingCount })}
+          />
+        )
+      }
     >
       {min === null || max === null || avg === null ? (
         <Text size="small" color="text3">
@@ -54,7 +61,10 @@ export function SiteReportDetails({ site }: { site: SiteReport }): ReactNode {
         {site.points.map(point => (
           <PointReportCard key={point.pointId} point={point} />
         ))}
-        <Notice tone="neutral" message={t(site.points.length > 0 ? 'reports.definitions' : 'sites.detail.noPoints')} />
+        <Notice
+          tone="neutral"
+          message={t(site.points.length > 0 ? 'reports.definitions' : 'sites.detail.noPoints')}
+        />
       </Section>
       {site.devices.length > 0 && (
         <Section title={t('reports.runtime')}>
@@ -65,7 +75,13 @@ export function SiteReportDetails({ site }: { site: SiteReport }): ReactNode {
                 icon="timer"
                 title={device.name}
                 subtitle={t('reports.startCount', { count: device.startCount })}
-                trailing={<Quantity size="title" value={(device.runtimeS / 3600).toFixed(1)} unit={t('reports.hourUnit')} />}
+                trailing={
+                  <Quantity
+                    size="title"
+                    value={(device.runtimeS / 3600).toFixed(1)}
+                    unit={t('reports.hourUnit')}
+                  />
+                }
               />
             ))}
           </RowGroup>

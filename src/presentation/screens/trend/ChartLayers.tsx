@@ -24,7 +24,9 @@ const TIME_LABEL_HALF_WIDTH = 18;
 
 function ChartLabel(props: TextProps): ReactNode {
   const theme = useTheme();
-  return <SvgText fill={theme.text3} fontFamily={FONT_FAMILY} fontSize={typeScale.caption.fontSize} {...props} />;
+  return (
+    <SvgText fill={theme.text3} fontFamily={FONT_FAMILY} fontSize={typeScale.caption.fontSize} {...props} />
+  );
 }
 
 export function Axes({ x, y, domain }: LayerProps<{ domain: ChartDomain }>): ReactNode {
@@ -56,7 +58,13 @@ export function Axes({ x, y, domain }: LayerProps<{ domain: ChartDomain }>): Rea
   );
 }
 
-export function ThresholdLines({ x, y, domain, thresholds, unit }: LayerProps<{ domain: ChartDomain; thresholds: Thresholds; unit: string | null }>): ReactNode {
+export function ThresholdLines({
+  x,
+  y,
+  domain,
+  thresholds,
+  unit,
+}: LayerProps<{ domain: ChartDomain; thresholds: Thresholds; unit: string | null }>): ReactNode {
   const { t } = useTranslation();
   const { danger } = useTheme().tones;
   if (!x || !y) {
@@ -73,7 +81,14 @@ export function ThresholdLines({ x, y, domain, thresholds, unit }: LayerProps<{ 
     const edgeY = y(side === 'high' ? domain.valueAxis.max : domain.valueAxis.min);
     return (
       <G key={side}>
-        <Rect x={left} y={Math.min(lineY, edgeY)} width={right - left} height={Math.abs(edgeY - lineY)} fill={danger.graphic} fillOpacity={0.07} />
+        <Rect
+          x={left}
+          y={Math.min(lineY, edgeY)}
+          width={right - left}
+          height={Math.abs(edgeY - lineY)}
+          fill={danger.graphic}
+          fillOpacity={0.07}
+        />
         <Line x1={left} x2={right} y1={lineY} y2={lineY} stroke={danger.graphic} strokeDasharray="4 4" />
         <ChartLabel x={left + spacing.xs} y={lineY - 5} fill={danger.text}>
           {t(`trend.thresholds.${side}`, { value: formatQuantity(threshold, unit) })}
@@ -107,16 +122,40 @@ export function RangeBand({ x, y, segments }: LayerProps<{ segments: Sample[][] 
   );
 }
 
-export function TimeMarker({ x, y, domain, time }: LayerProps<{ domain: ChartDomain; time: number }>): ReactNode {
+export function TimeMarker({
+  x,
+  y,
+  domain,
+  time,
+}: LayerProps<{ domain: ChartDomain; time: number }>): ReactNode {
   const theme = useTheme();
-  return x && y && (
-    <Line x1={x(time)} x2={x(time)} y1={y(domain.valueAxis.max)} y2={y(domain.valueAxis.min)} stroke={theme.text3} />
+  return (
+    x &&
+    y && (
+      <Line
+        x1={x(time)}
+        x2={x(time)}
+        y1={y(domain.valueAxis.max)}
+        y2={y(domain.valueAxis.min)}
+        stroke={theme.text3}
+      />
+    )
   );
 }
 
 export function SampleMarker({ x, y, sample }: LayerProps<{ sample: Sample }>): ReactNode {
   const theme = useTheme();
-  return x && y && (
-    <Circle cx={x(sample.time)} cy={y(sample.avg)} r={5} fill={theme.tones.primary.graphic} stroke={theme.card} strokeWidth={2} />
+  return (
+    x &&
+    y && (
+      <Circle
+        cx={x(sample.time)}
+        cy={y(sample.avg)}
+        r={5}
+        fill={theme.tones.primary.graphic}
+        stroke={theme.card}
+        strokeWidth={2}
+      />
+    )
   );
 }

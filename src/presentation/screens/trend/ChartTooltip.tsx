@@ -17,7 +17,10 @@ export function ChartTooltip({ text, centerX, chartWidth }: ChartTooltipProps): 
   const [width, setWidth] = useState(0);
   const translateX = Math.max(0, Math.min(chartWidth - width, centerX - width / 2));
   return (
-    <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={[styles.tooltip, { transform: [{ translateX }] }]}>
+    <View
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.tooltip, { transform: [{ translateX }] }]}
+    >
       <Text size="caption" weight="500" color="onPrimary" align="center">
         {text}
       </Text>

@@ -42,7 +42,9 @@ function LatestReading({ point }: { point: Point }): ReactNode {
       {isStale(point.staleAt, now) ? (
         <Pill tone="neutral" label={t('sites.detail.stale')} />
       ) : (
-        hasThreshold && <Pill tone={isInRange ? 'success' : 'danger'} label={t(`sites.detail.rangeStates.${rangeState}`)} />
+        hasThreshold && (
+          <Pill tone={isInRange ? 'success' : 'danger'} label={t(`sites.detail.rangeStates.${rangeState}`)} />
+        )
       )}
     </Row>
   );
@@ -55,7 +57,11 @@ export function PointTrend({ point, trend }: { point: Point; trend: Trend }): Re
     return (
       <Card>
         <LatestReading point={point} />
-        <EmptyState icon="show-chart" title={t('trend.noReadings')} description={t('trend.noReadingsDescription')} />
+        <EmptyState
+          icon="show-chart"
+          title={t('trend.noReadings')}
+          description={t('trend.noReadingsDescription')}
+        />
       </Card>
     );
   }

@@ -7,7 +7,13 @@ import { LineChart } from 'react-native-svg-charts';
 import type { Trend } from '../../../data/queries/trends';
 import { formatNumber } from '../../../domain/numbers';
 import type { Thresholds } from '../../../domain/readings';
-import { buildValueAxis, findNearestIndex, formatAverage, type Sample, splitIntoSegments } from '../../../domain/trends';
+import {
+  buildValueAxis,
+  findNearestIndex,
+  formatAverage,
+  type Sample,
+  splitIntoSegments,
+} from '../../../domain/trends';
 import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/timeFormat';
 import { useTheme } from '../../theme/ThemeContext';
@@ -32,7 +38,9 @@ const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function describeSample(t: TFunction, sample: Sample, unit: string | null, now: number): string {
   const text = `${formatTime(t, sample.time, now)} · ${formatAverage(sample)} ${unit ?? ''}`.trim();
-  return sample.min === sample.max ? text : `${text} (${formatNumber(sample.min)} – ${formatNumber(sample.max)})`;
+  return sample.min === sample.max
+    ? text
+    : `${text} (${formatNumber(sample.min)} – ${formatNumber(sample.max)})`;
 }
 
 export function TrendChart({ trend, thresholds, unit, height, initialTime }: TrendChartProps): ReactNode {
@@ -41,13 +49,17 @@ export function TrendChart({ trend, thresholds, unit, height, initialTime }: Tre
   const now = useNow();
   const [width, setWidth] = useState(0);
   const [selectedTime, setSelectedTime] = useState(initialTime);
-  const samples = useMemo(() => trend.buckets.map(bucket => ({ ...bucket, time: Date.parse(bucket.at) })), [trend]);
+  const samples = useMemo(
+    () => trend.buckets.map(bucket => ({ ...bucket, time: Date.parse(bucket.at) })),
+    [trend],
+  );
   const segments = splitIntoSegments(samples);
   const linePoints = segments.flatMap(segment => [...segment, { time: segment[0].time, avg: null }]);
   const extremes = [trend.min, trend.max, thresholds.low, thresholds.high].filter(value => value !== null);
   const valueAxis = buildValueAxis(extremes);
   const domain: ChartDomain = { start: Date.parse(trend.from), end: Date.parse(trend.to), valueAxis };
-  const left = VALUE_LABEL_MARGIN + DIGIT_WIDTH * Math.max(...valueAxis.ticks.map(tick => formatNumber(tick).length));
+  const left =
+    VALUE_LABEL_MARGIN + DIGIT_WIDTH * Math.max(...valueAxis.ticks.map(tick => formatNumber(tick).length));
   const pixelsPerMs = (width - left - INSET.right) / (domain.end - domain.start);
 
   const index = selectedTime === undefined ? samples.length - 1 : findNearestIndex(samples, selectedTime);
@@ -84,7 +96,11 @@ export function TrendChart({ trend, thresholds, unit, height, initialTime }: Tre
         yMin={valueAxis.min}
         yMax={valueAxis.max}
         contentInset={{ ...INSET, left }}
-        svg={{ stroke: theme.tones.primary.graphic, strokeWidth: samples.length > DENSE_SAMPLE_COUNT ? 1.25 : 2, strokeLinejoin: 'round' }}
+        svg={{
+          stroke: theme.tones.primary.graphic,
+          strokeWidth: samples.length > DENSE_SAMPLE_COUNT ? 1.25 : 2,
+          strokeLinejoin: 'round',
+        }}
         style={{ height }}
       >
         <Axes belowChart domain={domain} />
@@ -94,7 +110,11 @@ export function TrendChart({ trend, thresholds, unit, height, initialTime }: Tre
         {hasSelection && <SampleMarker sample={sample} />}
       </LineChart>
       {hasSelection && (
-        <ChartTooltip text={description} centerX={left + (sample.time - domain.start) * pixelsPerMs} chartWidth={width} />
+        <ChartTooltip
+          text={description}
+          centerX={left + (sample.time - domain.start) * pixelsPerMs}
+          chartWidth={width}
+        />
       )}
     </View>
   );

@@ -9,7 +9,13 @@ async function openTrend(values: number[], points = [buildPoint()]) {
   server.handle('get', '/points/{point_id}/trend', () => ({
     from: getTimeAgo(1440),
     to: getTimeAgo(0),
-    buckets: values.map((value, index) => ({ at: getTimeAgo(60 - index * 5), min: value, max: value, avg: value, isAfterGap: false })),
+    buckets: values.map((value, index) => ({
+      at: getTimeAgo(60 - index * 5),
+      min: value,
+      max: value,
+      avg: value,
+      isAfterGap: false,
+    })),
     min: values.length > 0 ? Math.min(...values) : null,
     max: values.length > 0 ? Math.max(...values) : null,
     avg: values[0] ?? null,

@@ -29,13 +29,25 @@ function PointTrendScreen({ site, point, onChangePoint, refetchSite }: PointTren
   const trendQuery = usePointTrend(point.id, range);
   const csvExport = useExport(
     t('trend.export'),
-    trendQuery.data?.readingCount ? buildReadingsExport(`${site.name} ${point.name} ${range}`, point.id, range) : undefined,
+    trendQuery.data?.readingCount
+      ? buildReadingsExport(`${site.name} ${point.name} ${range}`, point.id, range)
+      : undefined,
   );
   return (
-    <Screen title={t('trend.title')} subtitle={site.name} actions={[csvExport.action]} footer={csvExport.notice} dataUpdatedAt={trendQuery.dataUpdatedAt}>
+    <Screen
+      title={t('trend.title')}
+      subtitle={site.name}
+      actions={[csvExport.action]}
+      footer={csvExport.notice}
+      dataUpdatedAt={trendQuery.dataUpdatedAt}
+    >
       <ScrollBody onRefresh={() => Promise.all([trendQuery.refetch(), refetchSite()])}>
         <PointPicker points={site.points} point={point} onChange={onChangePoint} />
-        <SegmentedControl options={RANGES.map(value => ({ value, label: t(`trend.ranges.${value}`) }))} value={range} onChange={setRange} />
+        <SegmentedControl
+          options={RANGES.map(value => ({ value, label: t(`trend.ranges.${value}`) }))}
+          value={range}
+          onChange={setRange}
+        />
         <QueryContent query={trendQuery} skeletonHeights={[342, 72]}>
           {trend => <PointTrend key={`${point.id} ${range}`} point={point} trend={trend} />}
         </QueryContent>
@@ -62,7 +74,13 @@ export function TrendScreen({ navigation, route }: ScreenProps<'Trend'>): ReactN
     <Screen title={t('trend.title')} subtitle={site?.name} dataUpdatedAt={siteQuery.dataUpdatedAt}>
       <ScrollBody onRefresh={siteQuery.refetch}>
         <QueryContent query={siteQuery} skeletonHeights={[72, 342, 72]}>
-          {() => <EmptyState icon="sensors-off" title={t('trend.noPoints')} description={t('trend.noPointsDescription')} />}
+          {() => (
+            <EmptyState
+              icon="sensors-off"
+              title={t('trend.noPoints')}
+              description={t('trend.noPointsDescription')}
+            />
+          )}
         </QueryContent>
       </ScrollBody>
     </Screen>
