@@ -10,6 +10,7 @@ from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select, SQLColumnExpression
 
@@ -69,6 +70,6 @@ async def generate_csv(
                 table.sort_key,
                 descending=table.descending,
             )
-        yield encode_rows(map(table.build_cells, rows), time_zone)
+        yield await run_in_threadpool(encode_rows, map(table.build_cells, rows), time_zone)
         if cursor is None:
             return
