@@ -28,7 +28,7 @@ export const reports = defineResource({
     },
   },
   zh: {
-    title: '月度报告',
+    title: '运行月报',
     previousMonth: '上个月',
     nextMonth: '下个月',
     monthToDate: '本月至今',
