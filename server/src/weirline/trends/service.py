@@ -1,5 +1,5 @@
 from datetime import datetime, timedelta
-from math import fsum
+from math import ceil, fsum
 from typing import Any
 
 from sqlalchemy import Select, func, select
@@ -20,7 +20,8 @@ RANGE_DURATIONS: dict[TrendRange, timedelta] = {
 }
 MAX_RAW_DURATION = RANGE_DURATIONS["24h"]
 MAX_DURATION = RANGE_DURATIONS["30d"]
-RAW_BUCKET_DURATION = timedelta(minutes=5)
+# A day has buckets of 5 minutes, which is about one for each pixel of the chart.
+RAW_BUCKET_COUNT = 288
 ALARM_MARGIN = timedelta(hours=3)
 
 
@@ -43,6 +44,7 @@ def get_alarm_period(alarm: AlarmResponse, now: datetime) -> Period:
 
 
 def select_raw_buckets(point: Point, period: Period) -> Select[*tuple[Any, ...]]:
+    bucket_duration = timedelta(minutes=ceil(period.duration / timedelta(minutes=RAW_BUCKET_COUNT)))
     return (
         select(
             func.min(Reading.at).label("start_at"),
@@ -55,7 +57,7 @@ def select_raw_buckets(point: Point, period: Period) -> Select[*tuple[Any, ...]]
         .where(
             Reading.series_id == point.series_id, Reading.at >= period.start_at, Reading.at < period.end_at
         )
-        .group_by(func.date_bin(RAW_BUCKET_DURATION, Reading.at, floor_to_hour(period.start_at)))
+        .group_by(func.date_bin(bucket_duration, Reading.at, floor_to_hour(period.start_at)))
     )
 
 

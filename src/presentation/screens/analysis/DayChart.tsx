@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +9,8 @@ import { Column, Row } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDay } from '../../i18n/timeFormat';
 import { useTheme } from '../../theme/ThemeContext';
-import { COMPACT_SPACING, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { ALARM_LEVEL_TONES, ALARM_LEVELS } from '../alarms/appearance';
 
 type Day = Schemas['DayCount'];
@@ -28,13 +27,11 @@ const MAX_WIDE_BAR_COUNT = 7;
 
 function useDayLabels(): { getDateLabel(day: Day): string; getBarLabel(day: Day): string } {
   const { t } = useTranslation();
-  const getDateLabel = (day: Day): string => {
-    const time = parseISO(day.date).getTime();
-    return formatDay(t, time, time);
-  };
+  const formatDate = (day: Day, pattern: string): string => format(parseISO(day.date), pattern);
   return {
-    getDateLabel,
-    getBarLabel: day => t('analysis.bar', { label: getDateLabel(day), count: day.count }),
+    getDateLabel: day => formatDate(day, t('analysis.axisDatePattern')),
+    getBarLabel: day =>
+      t('analysis.bar', { label: formatDate(day, t('time.patterns.day')), count: day.count }),
   };
 }
 
@@ -133,8 +130,8 @@ export function DayChart(props: DayChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Seven Chinese dates need the card's padding on a narrow phone.
-  wideBars: { marginHorizontal: -COMPACT_SPACING },
+  // The bars take half of the card's padding, which makes each 44 wide on a narrow phone.
+  wideBars: { marginHorizontal: -spacing.sm },
   column: { alignItems: 'center', flex: 1, justifyContent: 'flex-end' },
   wideColumn: { gap: 2, paddingTop: spacing.xs },
   narrowColumn: { borderRadius: 2, paddingTop: spacing.md },

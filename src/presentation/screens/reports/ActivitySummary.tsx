@@ -5,9 +5,8 @@ import type { Schemas } from '../../../data/api/types';
 import { ALARM_LEVELS } from '../alarms/appearance';
 import { AlarmTotals } from '../analysis/AlarmTotals';
 import { ChartCard } from '../analysis/ChartCard';
+import { EVENT_TYPES } from '../events/appearance';
 import { Figures } from './Figures';
-
-const EVENT_TYPES = ['inspection', 'repair', 'cleaning', 'other'] as const;
 
 export function ActivitySummary({ activity }: { activity: Schemas['Activity'] }): ReactNode {
   const { t } = useTranslation();

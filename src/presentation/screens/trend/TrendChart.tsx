@@ -30,7 +30,7 @@ interface TrendChartProps {
   initialTime?: number;
 }
 
-const DENSE_SAMPLE_COUNT = 150;
+const DENSE_SAMPLE_COUNT = 300;
 const DIGIT_WIDTH = 6.5;
 const VALUE_LABEL_MARGIN = 14;
 const INSET = { top: 28, right: 6, bottom: 26 };
