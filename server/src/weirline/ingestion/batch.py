@@ -50,9 +50,16 @@ class SiteState:
     online_since: datetime | None
     has_outage_alarm: bool
     clock_offset_s: float | None
+    # These two are platform settings, read with the lock to save a round trip.
+    time_zone: str
+    offline_after_min: int
     offline_alarm: AlarmRecord | None = None
     points_by_code: dict[str, PointState] = field(default_factory=dict)
     devices_by_code: dict[str, DeviceStatus] = field(default_factory=dict)
+
+    @property
+    def offline_after(self) -> timedelta:
+        return timedelta(minutes=self.offline_after_min)
 
 
 @dataclass(frozen=True, slots=True)
@@ -78,10 +85,8 @@ class TimedReport:
 class Batch:
     """After `apply_submissions`, the public attributes hold everything that must be written."""
 
-    def __init__(self, sites: dict[UUID, SiteState], time_zone: ZoneInfo, offline_after: timedelta) -> None:
+    def __init__(self, sites: dict[UUID, SiteState]) -> None:
         self._sites = sites
-        self._time_zone = time_zone
-        self._offline_after = offline_after
         # By (series_id, at): the value, and the result that counts it.
         self.readings: dict[tuple[int, datetime], tuple[float, SubmissionResult]] = {}
         self.changed_sites: dict[UUID, SiteState] = {}
@@ -117,7 +122,7 @@ class Batch:
         for index, report in enumerate(submission.reports):
             at = report.at or received_at
             if at.tzinfo is None:
-                at = at.replace(tzinfo=self._time_zone)
+                at = at.replace(tzinfo=ZoneInfo(site.time_zone))
             offset = at - received_at
             if report.at is not None:
                 offsets.append(offset)
@@ -154,7 +159,7 @@ class Batch:
                 rejected_items.append((code, "unknown_device"))
             else:
                 has_accepted_item = True
-                self._apply_device_state(device, state, at)
+                self._apply_device_state(site, device, state, at)
         for rejected_code, reason in rejected_items:
             result.add_rejection(timed_report.report_index, rejected_code, reason)
         if has_accepted_item or not rejected_items:
@@ -173,13 +178,15 @@ class Batch:
             self.changed_points[point.series_id] = point
             evaluate_reading(point, value, at, self.alarm_changes)
 
-    def _apply_device_state(self, device: DeviceStatus, state: DeviceState, at: datetime) -> None:
+    def _apply_device_state(
+        self, site: SiteState, device: DeviceStatus, state: DeviceState, at: datetime
+    ) -> None:
         if device.state_reported_at is not None and at <= device.state_reported_at:
             self.late_states.append(StateInterval(device.id, at, at, state))
             return
         if state != device.state or device.interval_start_at is None:
             device.state_since = device.interval_start_at = at
-        elif is_offline(device.state_reported_at, self._offline_after, at):
+        elif is_offline(device.state_reported_at, site.offline_after, at):
             device.interval_start_at = at
         device.state = state
         device.state_reported_at = at
@@ -192,10 +199,10 @@ class Batch:
         if site.last_report_at is not None and at <= site.last_report_at:
             return
         was_offline = site.has_outage_alarm or is_offline(
-            site.last_report_at, self._offline_after, received_at
+            site.last_report_at, site.offline_after, received_at
         )
         site.last_report_at = at
-        if was_offline and not is_offline(at, self._offline_after, received_at):
+        if was_offline and not is_offline(at, site.offline_after, received_at):
             site.online_since = received_at
             site.has_outage_alarm = False
             if site.offline_alarm is not None:

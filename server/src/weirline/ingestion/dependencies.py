@@ -15,5 +15,7 @@ class GatewayKeyBearer(HTTPBearer):
         return hash_gateway_key(credentials.credentials)
 
 
+gateway_key_bearer = GatewayKeyBearer(scheme_name="GatewayKey", auto_error=False)
+
 # The hash of the presented key. It is not yet known to belong to a site.
-GatewayKeyHash = Annotated[bytes, Security(GatewayKeyBearer(scheme_name="GatewayKey", auto_error=False))]
+GatewayKeyHash = Annotated[bytes, Security(gateway_key_bearer)]

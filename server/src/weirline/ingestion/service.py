@@ -13,15 +13,13 @@ from weirline.ingestion.batch import Batch, DeviceStatus, PointState, SiteState
 from weirline.ingestion.models import RejectionReason
 from weirline.ingestion.reports import Submission, SubmissionResult
 from weirline.realtime.changes import publish_change
-from weirline.settings.service import get_settings
 
 
 async def ingest_submissions(
     session: AsyncSession, submissions: list[Submission], now: datetime
 ) -> list[SubmissionResult]:
-    settings = await get_settings(session)
     sites = await lock_and_load_sites(session, submissions)
-    batch = Batch(sites, settings.zone_info, settings.offline_after)
+    batch = Batch(sites)
     results = batch.apply_submissions(submissions)
 
     await insert_readings(session, batch)

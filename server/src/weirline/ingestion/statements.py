@@ -3,9 +3,10 @@
 from sqlalchemy import text
 
 LOCK_SITES = text("""
-    SELECT id, gateway_key_hash, last_report_at, online_since, has_outage_alarm, clock_offset_s
-    FROM sites WHERE id = ANY(:site_ids) AND archived_at IS NULL
-    ORDER BY id FOR NO KEY UPDATE
+    SELECT sites.id, gateway_key_hash, last_report_at, online_since, has_outage_alarm, clock_offset_s,
+        time_zone, offline_after_min
+    FROM sites CROSS JOIN settings WHERE sites.id = ANY(:site_ids) AND archived_at IS NULL
+    ORDER BY sites.id FOR NO KEY UPDATE OF sites
 """)
 
 SELECT_POINTS = text("""
