@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import type { Page } from '@playwright/test';
 
 import { createStation } from './support/api';
@@ -184,6 +186,30 @@ test('an announcement reaches an operator', async ({ page, admin, operator, star
 
   await expect(getVisibleText(page, '2 users have it in Messages.')).toBeVisible();
   expect((await operator.fetchJson('GET', '/messages')).items).toMatchObject([{ title: 'Typhoon warning' }]);
+});
+
+test('an announcement links to the chosen document', async ({ page, serverUrl, admin, startApp }) => {
+  const upload = await page.request.post(`${serverUrl}/documents`, {
+    headers: { Authorization: `Bearer ${admin.token}` },
+    multipart: {
+      title: 'Flood plan',
+      category: 'regulations',
+      file: { name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('Plan') },
+    },
+  });
+  const { id: documentId } = await upload.json();
+  await startApp(admin);
+  await openAdmin(page, 'Announcement');
+
+  await getField(page, 'Title').fill('New flood plan');
+  await getField(page, 'Message').fill('Read it this week.');
+  await page.getByLabel('Attached document').selectOption(documentId);
+  await getButton(page, 'Send to everyone').click();
+
+  await expect(getVisibleText(page, 'Announcement sent')).toBeVisible();
+  expect((await admin.fetchJson('GET', '/messages')).items).toMatchObject([
+    { linkType: 'document', linkId: documentId },
+  ]);
 });
 
 test('saving settings keeps a change that another admin made meanwhile', async ({

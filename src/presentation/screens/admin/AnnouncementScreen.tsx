@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { usePublishAnnouncement } from '../../../data/queries/announcements';
+import { useDocuments } from '../../../data/queries/documents';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SelectField } from '../../components/Select';
 import { FormTextField } from '../../components/TextField';
 import { createNameSchema, createRequiredTextSchema, MAX_NOTE_LENGTH } from '../../formSchemas';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,10 +21,17 @@ export function AnnouncementScreen({ navigation }: ScreenProps<'Announcement'>):
   const [recipientCount, setRecipientCount] = useState<number | null>(null);
   const form = useForm({
     resolver: zodResolver(
-      z.object({ title: createNameSchema(t), body: createRequiredTextSchema(t, MAX_NOTE_LENGTH) }),
+      z.object({
+        title: createNameSchema(t),
+        body: createRequiredTextSchema(t, MAX_NOTE_LENGTH),
+        linkId: z.string(),
+      }),
     ),
-    defaultValues: { title: '', body: '' },
+    defaultValues: { title: '', body: '', linkId: '' },
   });
+  const link = useController({ control: form.control, name: 'linkId' });
+  // A site's document would be a dead link for everyone who is not assigned to that site.
+  const documents = useDocuments().data?.filter(document => document.siteId === null) ?? [];
   const title = t('admin.links.Announcement.title');
   if (recipientCount !== null) {
     return (
@@ -42,12 +51,27 @@ export function AnnouncementScreen({ navigation }: ScreenProps<'Announcement'>):
       title={title}
       form={form}
       submitLabel={t('admin.announcement.send')}
-      save={values => publishAnnouncement.mutateAsync(values)}
+      save={({ linkId, ...text }) =>
+        publishAnnouncement.mutateAsync(linkId ? { ...text, linkType: 'document', linkId } : text)
+      }
       onSaved={result => setRecipientCount(result.recipientCount)}
     >
       <Notice tone="primary" icon="campaign" message={t('admin.announcement.audience')} />
       <FormTextField control={form.control} name="title" label={t('admin.announcement.heading')} />
       <FormTextField control={form.control} name="body" label={t('admin.announcement.body')} multiline />
+      {documents.length > 0 && (
+        <SelectField
+          label={t('admin.announcement.link')}
+          hint={t('admin.announcement.linkHint')}
+          value={link.field.value}
+          onChange={link.field.onChange}
+          error={link.fieldState.error?.message}
+          options={[
+            { value: '', label: t('admin.announcement.noLink') },
+            ...documents.map(document => ({ value: document.id, label: document.title })),
+          ]}
+        />
+      )}
     </FormScreen>
   );
 }
