@@ -27,7 +27,7 @@ export const adminUsers = defineResource({
       selfDemotion: 'This is your own account. You lose access to Admin when you save.',
       ownAccount: 'This is your own account.',
       deactivated: 'Deactivated',
-      noEmail: 'Without an e-mail address, this user gets no alarm e-mails.',
+      noEmail: 'No e-mail address, so no alarm e-mails.',
       tracks: 'Tracks',
       tracksDescription: 'Inspection rounds and their replay',
       assignedSites: 'Assigned sites',

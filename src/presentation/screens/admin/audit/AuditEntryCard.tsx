@@ -27,7 +27,7 @@ export function AuditEntryCard({ entry, now }: { entry: AuditEntry; now: number 
             </Text>
           ) : null}
           <Text size="small" color="text3">
-            {`${entry.actorName} · ${formatDateTime(t, entry.at, now)}`}
+            {t('audit.attribution', { name: entry.actorName, time: formatDateTime(t, entry.at, now) })}
           </Text>
         </Column>
       </Row>

@@ -23,6 +23,7 @@ export function AdminSiteScreen({ navigation, route }: ScreenProps<'AdminSite'>)
   return (
     <Screen
       title={t('admin.site.title')}
+      subtitle={siteQuery.data?.name}
       dataUpdatedAt={siteQuery.dataUpdatedAt}
       actions={[
         {
