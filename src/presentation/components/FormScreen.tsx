@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { type FieldPath, type FieldValues, type UseFormReturn,useFormState } from 'react-hook-form';
+import { type FieldPath, type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../data/api/errors';
