@@ -1,7 +1,7 @@
 /** Web Mercator arithmetic. At zoom `z` the world is `TILE_SIZE * 2 ** z` points wide. */
 
-import { type Bounds, convertToRadians, type Coordinate, EARTH_RADIUS_M } from './geography';
 import { clamp } from './clamp';
+import { type Bounds, convertToRadians, type Coordinate, EARTH_RADIUS_M } from './geography';
 
 export interface Camera {
   center: Coordinate;
