@@ -4,7 +4,8 @@ import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { buildUser } from '../../../dev/inMemoryServer/records';
 import { Refusal } from '../../../dev/inMemoryServer/refusals';
 import { addTrackRoutes } from '../../../dev/inMemoryServer/routes/tracks';
-import { createServices, startServices } from '../services';
+import { startConnectionMonitor } from '../connectionMonitor';
+import { createServices } from '../services';
 
 const NOTIFICATION = { title: 'Recording', description: 'GPS is in use' };
 const HOUR_MS = 3_600_000;
@@ -12,13 +13,19 @@ const UPLOAD_DELAY_MS = 60_000;
 
 let server, tracks, storage, app, fixCount;
 
-/** Starts the services on `storage`, as a new process would. */
+/** Starts the recorder and the services that it needs on `storage`, as a new process would. */
 async function launchApp(fetch = server.fetch) {
   app?.terminate();
   const { adapters, controls } = createFakeAdapters({ fetch, languageTag: 'en', storage });
   const config = { defaultServerUrl: 'https://weirline.test', allowsHttp: false };
   const services = createServices(adapters, config, () => 'en');
-  app = { ...services, ...controls, terminate: await startServices(services) };
+  await services.sessionStore.getState().restoreSession();
+  const stopFunctions = [
+    startConnectionMonitor(services),
+    await services.uploadQueue.start(),
+    await services.trackRecorder.start(),
+  ];
+  app = { ...services, ...controls, terminate: () => stopFunctions.forEach(stop => stop()) };
 }
 
 async function signIn(user) {

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -15,6 +15,9 @@ export function SiteMap({ sites }: { sites: readonly Site[] }): ReactNode {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const camera = useMapCamera(useMemo(() => computeBounds(sites), [sites]));
+  // A changed filter recenters the map. A changed status leaves it where the user put it.
+  const { fitContent } = camera;
+  useEffect(fitContent, [fitContent, sites.length]);
   const markers = useSiteMarkers(sites, camera, { selectedIds, onSelect: setSelectedIds });
   const selectedSites = useMemo(
     () => sites.filter(site => selectedIds.includes(site.id)),
