@@ -3,7 +3,7 @@ import { Buffer } from 'node:buffer';
 import type { Page } from '@playwright/test';
 
 import { createStation } from './support/api';
-import { getButton, getTab, getVisibleText } from './support/app';
+import { getButton, getTab, getVisibleText, pressRows } from './support/app';
 import { expect, test } from './support/fixtures';
 import { signInWithMailedCode } from './support/signIn';
 
@@ -12,12 +12,6 @@ function getField(page: Page, label: string) {
 }
 
 /** Presses, one after another, the rows whose text starts with each of `titles`. */
-async function pressRows(page: Page, ...titles: string[]) {
-  for (const title of titles) {
-    await getButton(page, new RegExp(`^${title}`)).click();
-  }
-}
-
 async function openAdmin(page: Page, ...titles: string[]) {
   await getTab(page, 'Me').click();
   await pressRows(page, 'Admin', ...titles);

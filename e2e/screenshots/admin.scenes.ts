@@ -1,17 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getTab } from '../support/app';
+import { getButton, getTab, pressRows } from '../support/app';
 import { defineScene } from './defineScene';
 
 type Scene = Parameters<typeof defineScene>[1];
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
-
-async function pressRows(page: Page, ...titles: string[]) {
-  for (const title of titles) {
-    await getButton(page, new RegExp(`^${title}`)).first().click();
-  }
-}
 
 /** Defines a scene that is reached from Admin by pressing the rows that `getTitles` names. */
 function defineAdminScene(name: string, getTitles: (t) => string[], { open, ...scene }: Scene = {}) {

@@ -12,6 +12,11 @@ import { testWithServers as test } from '../support/servers';
 const IDENTIFIERS = { operator: 'operator1@example.com', admin: 'admin@example.com' };
 // Longer than the opening animation of a sheet.
 const ANIMATION_DURATION_MS = 700;
+const RELAYOUT_DURATION_MS = 400;
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 360, height: 640 },
+];
 
 interface Scene {
   role?: keyof typeof IDENTIFIERS | 'anonymous';
@@ -23,6 +28,19 @@ interface Scene {
   emptyResponse?: object;
 }
 
+/** Writes `fileName` for each size and theme, into directories named as in "zh-light-390". */
+async function captureVariants(page: Page, locale: string, fileName: string) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(RELAYOUT_DURATION_MS);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+      await page.screenshot({ path: join(PROJECT_DIRECTORY, 'screenshots', `${locale}-${colorScheme}-${viewport.width}`, fileName) });
+    }
+  }
+}
+
 /** Captures each state of a screen, on the seeded county, into screenshots/. */
 export function defineScene(name: string, { role = 'operator', open, request, emptyResponse }: Scene) {
   const routeHandlers: Record<string, ((route: Route) => unknown) | undefined> = {
@@ -32,7 +50,7 @@ export function defineScene(name: string, { role = 'operator', open, request, em
   };
 
   for (const [state, routeHandler] of Object.entries(routeHandlers)) {
-    test(`${name} ${state}`, async ({ page, locale, previewUrl, serverUrl }, testInfo) => {
+    test(`${name} ${state}`, async ({ page, locale, previewUrl, serverUrl }) => {
       if (routeHandler) {
         await page.route(url => url.origin === serverUrl && request.test(url.pathname + url.search), routeHandler);
       }
@@ -51,7 +69,7 @@ export function defineScene(name: string, { role = 'operator', open, request, em
         await setPhoneConnected(page, false);
       }
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: join(PROJECT_DIRECTORY, 'screenshots', testInfo.project.name, `${name}-${state}.png`) });
+      await captureVariants(page, locale, `${name}-${state}.png`);
     });
   }
 }

@@ -1,5 +1,5 @@
 import { buildMailDelivery } from '../../dev/inMemoryServer/routes/escalation';
-import { getButton, getTab } from '../support/app';
+import { getButton, getTab, pressRows } from '../support/app';
 import { defineScene } from './defineScene';
 
 const STATUS_REQUEST = /\/gateway$/;
@@ -28,12 +28,6 @@ function buildMisconfiguredStatus() {
       { code: 'w01018', reason: 'flag_communication', occurrenceCount: 1, lastAt: getTimeBefore(300) },
     ],
   };
-}
-
-async function pressRows(page, ...titles: string[]) {
-  for (const title of titles) {
-    await getButton(page, new RegExp(`^${title}`)).first().click();
-  }
 }
 
 async function openAdminPage(page, t, link: string) {

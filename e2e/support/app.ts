@@ -36,3 +36,12 @@ export function getTab(page: Page, label: string) {
 export async function setPhoneConnected(page: Page, isConnected: boolean) {
   await page.evaluate(value => window.fakeControls.network.setConnected(value), isConnected);
 }
+
+/** Presses in turn the rows whose names start with `titles`. */
+export async function pressRows(page: Page, ...titles: string[]) {
+  for (const title of titles) {
+    await getButton(page, new RegExp(`^${title}`))
+      .first()
+      .click();
+  }
+}

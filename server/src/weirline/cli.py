@@ -26,6 +26,7 @@ from weirline.users.service import create_user
 ConfigT = TypeVar("ConfigT", bound=BaseSettings)
 
 SHUTDOWN_TIMEOUT_S = 20
+MAX_WEBSOCKET_FRAME_BYTES = 16_384
 
 cli = typer.Typer(
     help="Weirline server.", no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False
@@ -143,6 +144,7 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
         access_log=False,
         log_config=log_config,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
