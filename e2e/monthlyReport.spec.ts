@@ -9,13 +9,13 @@ const INTERVAL_MS = 600_000;
 test.beforeEach(async ({ page, operator, station, startApp }) => {
   const startAt = setDate(subMonths(Date.now(), 1), 15).getTime();
   const states = ['stopped', 'running', 'running', 'running', 'stopped'];
-  await station.sendReport(
-    [2, 6, 4, 2, 1].map((level, index) => ({
-      at: startAt + index * INTERVAL_MS,
-      readings: { level },
-      deviceStates: { pump1: states[index] },
-    })),
-  );
+  const reports = [2, 6, 4, 2, 1].map((level, index) => ({
+    at: startAt + index * INTERVAL_MS,
+    readings: { level },
+    deviceStates: { pump1: states[index] },
+  }));
+  // The current report keeps the site online, so that no offline alarm is added to last month.
+  await station.sendReport([...reports, { at: Date.now(), readings: { level: 3 } }]);
   await startApp(operator);
   await getTab(page, 'Me').click();
   await getButton(page, /^Monthly report/).click();
