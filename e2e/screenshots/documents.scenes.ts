@@ -2,6 +2,9 @@ import { getButton, getTab } from '../support/app';
 import { buildImportCsv, chooseFile } from '../support/files';
 import { defineScene } from './defineScene';
 
+// The browser's PDF viewer signals nothing when it has drawn a page.
+const PDF_RENDER_DURATION_MS = 4_000;
+
 async function openFromMe(page, t, ...titles: string[]) {
   await getTab(page, t('common.tabs.me')).click();
   for (const title of titles) {
@@ -28,7 +31,12 @@ defineScene('documents-admin', {
     await getButton(page, t('common.back')).click();
   },
 });
-defineScene('document-pdf', { open: (page, t) => openDocuments(page, t, '潜水排污泵') });
+defineScene('document-pdf', {
+  async open(page, t) {
+    await openDocuments(page, t, '潜水排污泵');
+    await page.waitForTimeout(PDF_RENDER_DURATION_MS);
+  },
+});
 defineScene('document-image', { request: /\/file$/, open: (page, t) => openDocuments(page, t, 'A/O') });
 defineScene('document-text', { role: 'admin', open: (page, t) => openDocuments(page, t, '有限空间') });
 defineScene('document-edit', { role: 'admin', open: (page, t) => openDocuments(page, t, '倒泵', t('common.edit')) });
