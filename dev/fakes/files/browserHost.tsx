@@ -33,5 +33,7 @@ export const browserHost: FileHost = {
   PdfView: ({ uri, label }) => (
     <iframe title={label} src={`${uri}#toolbar=0&view=FitH`} style={FRAME_STYLE} />
   ),
-  HtmlView: ({ html, label }) => <iframe title={label} sandbox="allow-same-origin" srcDoc={html} style={FRAME_STYLE} />,
+  HtmlView: ({ html, label }) => (
+    <iframe title={label} sandbox="allow-same-origin" srcDoc={html} style={FRAME_STYLE} />
+  ),
 };

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
 import { useIsOnline, useServices } from '../ServicesContext';
-import { getCachePath } from './downloads';
 import { downloadFile } from './transfers';
 
 export interface LocalFile {
@@ -54,9 +53,4 @@ export function useLocalFile(path: string, serverPath?: string): LocalFile {
     }
   }
   return state.path === path ? { ...state, retry } : { progress: 0, retry };
-}
-
-/** Downloads an immutable file, such as a photo, with the user's token and caches it. */
-export function useServerFile(serverPath: string): LocalFile {
-  return useLocalFile(getCachePath(serverPath), serverPath);
 }

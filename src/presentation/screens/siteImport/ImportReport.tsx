@@ -98,10 +98,7 @@ function ChangeList({ summary }: { summary: ImportSummary }): ReactNode {
   const { created, updated, unchanged } = summary.siteCounts;
   return (
     <>
-      <Notice
-        tone={hasChanges(summary) ? 'primary' : 'success'}
-        message={t(hasChanges(summary) ? 'siteImport.ready' : 'siteImport.upToDate')}
-      />
+      <Notice tone="success" message={t(hasChanges(summary) ? 'siteImport.ready' : 'siteImport.upToDate')} />
       <ImportCounts summary={summary} />
       {summary.changes.length > 0 && (
         <Section title={t('siteImport.changes')}>
