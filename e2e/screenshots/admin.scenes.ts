@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, getTab, pressRows } from '../support/app';
 import { defineScene } from './defineScene';
 
