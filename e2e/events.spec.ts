@@ -95,5 +95,5 @@ test('a new inspection clears an overdue site', async ({ page, admin, operator, 
   await getButton(page, 'Add event').waitFor();
   await getButton(page, 'Back').click();
 
-  await expect(getButton(page, 'Inspection due in 7 days')).toBeVisible();
+  await expect(getVisibleText(page, 'Inspection due in 7 days')).toBeVisible();
 });

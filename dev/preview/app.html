@@ -20,6 +20,10 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web ignores thumbColor while a Switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

@@ -2,7 +2,7 @@ import { buildAlarm } from '../../dev/inMemoryServer/records';
 import { getButton, getTab } from '../support/app';
 import { defineScene } from './defineScene';
 
-const handledAlarm = buildAlarm({ status: 'acknowledged', ackBy: 'other-user', ackByName: '王芳' });
+const handledAlarm = buildAlarm({ pointName: '出水流量', siteName: '南门泵房', status: 'acknowledged', ackBy: 'other-user', ackByName: '王芳' });
 
 const openAlarms = (page, t) => getTab(page, t('common.tabs.alarms')).click();
 
@@ -20,6 +20,14 @@ defineScene('alarm-detail', {
   async open(page, t) {
     await openAlarms(page, t);
     await getButton(page, /^集水井液位/).first().click();
+  },
+});
+
+defineScene('alarm-detail-closed', {
+  async open(page, t) {
+    await openAlarms(page, t);
+    await getTab(page, t('alarms.history')).click();
+    await getButton(page, /^提升泵/).first().click();
   },
 });
 

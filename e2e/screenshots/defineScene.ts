@@ -12,7 +12,6 @@ import { testWithServers as test } from '../support/servers';
 const IDENTIFIERS = { operator: 'operator1@example.com', admin: 'admin@example.com' };
 // Longer than the opening animation of a sheet.
 const ANIMATION_DURATION_MS = 700;
-const RELAYOUT_DURATION_MS = 400;
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
@@ -26,13 +25,15 @@ interface Scene {
   request?: RegExp;
   /** A response to `request` without content. Adds the empty state. */
   emptyResponse?: object;
+  /** Handles every request to the server. */
+  interceptResponse?: (route: Route) => Promise<void>;
 }
 
 /** Writes `fileName` for each size and theme, into directories named as in "zh-light-390". */
 async function captureVariants(page: Page, locale: string, fileName: string) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(RELAYOUT_DURATION_MS);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))));
@@ -42,7 +43,7 @@ async function captureVariants(page: Page, locale: string, fileName: string) {
 }
 
 /** Captures each state of a screen, on the seeded county, into screenshots/. */
-export function defineScene(name: string, { role = 'operator', open, request, emptyResponse }: Scene) {
+export function defineScene(name: string, { role = 'operator', open, request, emptyResponse, interceptResponse }: Scene) {
   const routeHandlers: Record<string, ((route: Route) => unknown) | undefined> = {
     filled: undefined,
     ...(request && { offline: undefined, loading: () => undefined, error: route => route.abort() }),
@@ -51,6 +52,9 @@ export function defineScene(name: string, { role = 'operator', open, request, em
 
   for (const [state, routeHandler] of Object.entries(routeHandlers)) {
     test(`${name} ${state}`, async ({ page, locale, previewUrl, serverUrl }) => {
+      if (interceptResponse) {
+        await page.route(`${serverUrl}/**`, interceptResponse);
+      }
       if (routeHandler) {
         await page.route(url => url.origin === serverUrl && request.test(url.pathname + url.search), routeHandler);
       }
@@ -68,8 +72,8 @@ export function defineScene(name: string, { role = 'operator', open, request, em
       if (state === 'offline') {
         await setPhoneConnected(page, false);
       }
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
       await captureVariants(page, locale, `${name}-${state}.png`);
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
     });
   }
 }

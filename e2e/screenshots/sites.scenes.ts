@@ -5,7 +5,7 @@ defineScene('sites', { request: /^\/sites\?/, emptyResponse: { items: [], nextCu
 
 defineScene('site-detail', { request: /^\/sites\/[\w-]+$/, open: page => getButton(page, /河东泵房/).click() });
 
-defineScene('site-detail-silent', {
+defineScene('offline-site', {
   open: (page, t) => getButton(page, new RegExp(t('alarms.siteOffline'))).click(),
 });
 
@@ -22,3 +22,5 @@ defineScene('site-menu', {
     await getButton(page, t('sites.detail.menu')).click();
   },
 });
+
+defineScene('sites-no-match', { open: (page, t) => page.getByLabel(t('sites.search')).fill('xyz') });

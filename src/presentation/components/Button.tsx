@@ -30,7 +30,10 @@ function getAppearance(theme: Theme, variant: ButtonVariant): { surface: ViewSty
     case 'tinted':
       return { surface: { backgroundColor: theme.tones.primary.tint }, color: 'primary' };
     case 'outline':
-      return { surface: { borderColor: theme.tones.primary.text, borderWidth: 1 }, color: 'primary' };
+      return {
+        surface: { backgroundColor: theme.card, borderColor: theme.tones.primary.text, borderWidth: 1 },
+        color: 'primary',
+      };
     case 'text':
       return { surface: { paddingHorizontal: spacing.sm }, color: 'primary' };
   }

@@ -6,9 +6,9 @@ import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-interface CardHeadingProps {
+export interface CardHeadingProps {
   icon: IconName;
-  tone: Tone;
+  tone?: Tone;
   title: string;
   subtitle: string;
   trailing?: ReactNode;

@@ -34,7 +34,7 @@ export function EmptyState({
           {description}
         </Text>
       ) : null}
-      {action && <Button {...action} variant="tinted" style={styles.spaced} />}
+      {action && <Button {...action} variant="tinted" style={[styles.spaced, styles.action]} />}
     </Column>
   );
 }
@@ -42,4 +42,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.xl },
   spaced: { marginTop: spacing.md },
+  action: { minWidth: 120 },
 });

@@ -30,15 +30,15 @@ export function QueryPlaceholder({ query, skeletonHeights }: QueryPlaceholderPro
   if (!error) {
     return <Skeleton heights={skeletonHeights} />;
   }
-  const isGone = isPermanentRefusal(error) && error.status === 404;
+  const isNotFound = isPermanentRefusal(error) && error.status === 404;
   const errorIcon = error instanceof NetworkError ? 'cloud-off' : 'error-outline';
   return (
     <EmptyState
-      icon={isGone ? 'search-off' : errorIcon}
-      title={t(isGone ? 'common.notAvailable' : 'common.loadFailed')}
+      icon={isNotFound ? 'search-off' : errorIcon}
+      title={t(isNotFound ? 'common.notAvailable' : 'common.loadFailed')}
       description={getErrorMessage(t, error)}
       action={
-        isGone
+        isNotFound
           ? undefined
           : { label: t('common.retry'), onPress: () => query.refetch(), isLoading: query.isFetching }
       }

@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholder={label}
         placeholderTextColor={theme.text3}
         autoCorrect={false}
+        keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         returnKeyType="search"
         value={value}
         onChangeText={onChange}

@@ -1,15 +1,16 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
+import { useIsOnline } from '../../data/ServicesContext';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { COMPACT_SPACING, radius, spacing, type Tone } from '../theme/tokens';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
-import { ErrorNotice } from './Notice';
+import { ErrorNotice, Notice } from './Notice';
 import { Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
@@ -34,9 +35,12 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const sheetRef = useRef<ActionSheetRef>(null);
-  useEffect(() => sheetRef.current?.show(), []);
+  // ActionSheet keeps its old position when the window is resized, as on unfolding a phone, so it is remounted.
+  const { width } = useWindowDimensions();
+  useEffect(() => sheetRef.current?.show(), [width]);
   return (
     <ActionSheet
+      key={width}
       ref={sheetRef}
       closable={isDismissible}
       containerStyle={styles.sheet}
@@ -71,6 +75,8 @@ interface ConfirmSheetProps extends SheetProps {
   onConfirm: () => void;
   isLoading?: boolean;
   isConfirmDisabled?: boolean;
+  /** While offline, disables the action and says why. */
+  needsConnection?: boolean;
   error?: unknown;
 }
 
@@ -81,6 +87,7 @@ export function ConfirmSheet({
   onConfirm,
   isLoading,
   isConfirmDisabled,
+  needsConnection = false,
   error,
   isDismissible = true,
   children,
@@ -88,10 +95,15 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isBlockedOffline = !useIsOnline() && needsConnection;
   return (
     <Sheet {...sheetProps} isDismissible={isDismissible && !isLoading}>
       {children}
-      <ErrorNotice error={error} />
+      {isBlockedOffline ? (
+        <Notice tone="neutral" icon="cloud-off" message={t('common.needsConnection')} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
       <Row align="stretch">
         <Button
           label={cancelLabel ?? t('common.cancel')}
@@ -106,7 +118,7 @@ export function ConfirmSheet({
           variant={sheetProps.tone === 'danger' ? 'danger' : 'solid'}
           size="large"
           isLoading={isLoading}
-          disabled={isConfirmDisabled}
+          disabled={isConfirmDisabled || isBlockedOffline}
           onPress={onConfirm}
           style={styles.action}
         />

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { createThemedStyles } from '../theme/ThemeContext';
-import { radius, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { FractionBar } from './FractionBar';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 export function TransferProgress({ label, fraction }: { label: string; fraction: number }): ReactNode {
-  const styles = useStyles();
   const percent = Math.round(fraction * 100);
-  const percentText = `${percent}%` as const;
   return (
     <Column
       accessible
@@ -25,17 +22,10 @@ export function TransferProgress({ label, fraction }: { label: string; fraction:
           {label}
         </Text>
         <Text size="small" weight="600" color="primary">
-          {percentText}
+          {`${percent}%`}
         </Text>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: percentText }]} />
-      </View>
+      <FractionBar fraction={fraction} />
     </Column>
   );
 }
-
-const useStyles = createThemedStyles(theme => ({
-  track: { backgroundColor: theme.border, borderRadius: radius.pill, height: 6, overflow: 'hidden' },
-  bar: { backgroundColor: theme.tones.primary.graphic, height: '100%' },
-}));

@@ -19,6 +19,7 @@ function listTextPairs(theme) {
     ...textColors.flatMap(color => [
       [color, theme.page],
       [color, theme.card],
+      [color, theme.highlight],
     ]),
     ...tones.map(tone => [tone.text, tone.tint]),
     [theme.onPrimary, theme.tones.primary.graphic],

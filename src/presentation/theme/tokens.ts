@@ -12,6 +12,8 @@ export interface Theme {
   isDark: boolean;
   page: string;
   card: string;
+  /** The background of an unread or selected row. */
+  highlight: string;
   border: string;
   fieldBorder: string;
   text1: string;
@@ -25,6 +27,7 @@ export const lightTheme: Theme = {
   isDark: false,
   page: '#F1F5F9',
   card: '#FFFFFF',
+  highlight: '#EFF6FF',
   border: '#E2E8F0',
   fieldBorder: '#7C8BA1',
   text1: '#0F172A',
@@ -32,7 +35,7 @@ export const lightTheme: Theme = {
   text3: '#5B6B82',
   onPrimary: '#FFFFFF',
   tones: {
-    primary: { text: '#1E40AF', tint: '#EFF6FF', graphic: '#1E40AF' },
+    primary: { text: '#1E40AF', tint: '#DBEAFE', graphic: '#1E40AF' },
     success: { text: '#047857', tint: '#D1FAE5', graphic: '#10B981' },
     warning: { text: '#92400E', tint: '#FEF3C7', graphic: '#F59E0B' },
     danger: { text: '#B91C1C', tint: '#FEE2E2', graphic: '#DC2626' },
@@ -44,6 +47,7 @@ export const darkTheme: Theme = {
   isDark: true,
   page: '#0F172A',
   card: '#1E293B',
+  highlight: '#1E3150',
   border: '#334155',
   fieldBorder: '#7C8BA1',
   text1: '#F1F5F9',

@@ -138,7 +138,7 @@ export const alarms = defineResource({
       title: '关闭报警',
       note: '现场情况及处理措施',
       noteTooShort: '请填写处理情况，至少 {{count}} 个字。',
-      conditionPersists: '异常仍然存在，下次上报仍异常时会产生新的报警。',
+      conditionPersists: '异常尚未消除，再次上报时会重新报警。',
       outagePersists: '仍未收到数据，本次中断不会再次报警。',
       submit: '关闭报警',
     },

@@ -35,7 +35,7 @@ export const analysis = defineResource({
   zh: {
     title: '报警分析',
     custom: '自定义',
-    raised: '产生的报警',
+    raised: '新增报警',
     meanTimeToClose: '平均关闭用时',
     byDay: '按日期',
     bySite: '按站点',

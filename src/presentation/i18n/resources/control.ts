@@ -60,7 +60,6 @@ export const control = defineResource({
     runtime: {
       today: 'Runtime today',
       startsToday: 'Starts today',
-      hourUnit: 'h',
       week: 'Last 7 days',
       summary_one: '{{hours}} h · {{count}} start',
       summary_other: '{{hours}} h · {{count}} starts',
@@ -71,7 +70,7 @@ export const control = defineResource({
     },
     lockout: {
       title: 'Maintenance lockout',
-      invitation: 'Block remote Start and Set value',
+      description: 'Block remote Start and Set value',
       active: 'Locked out',
       lockedBy: 'Locked out by {{name}}',
       owner: '{{name}} · since {{time}}',
@@ -140,7 +139,6 @@ export const control = defineResource({
     runtime: {
       today: '今日运行',
       startsToday: '今日启动次数',
-      hourUnit: '小时',
       week: '近 7 天',
       summary_other: '{{hours}} 小时 · 启动 {{count}} 次',
       todaySummary_other: '今日 {{hours}} 小时 · 启动 {{count}} 次',
@@ -149,7 +147,7 @@ export const control = defineResource({
     },
     lockout: {
       title: '检修挂牌锁定',
-      invitation: '禁止远程启动和设定',
+      description: '禁止远程启动和设定',
       active: '已挂牌锁定',
       lockedBy: '{{name}} 已挂牌锁定',
       owner: '{{name}} · {{time}} 起',

@@ -20,7 +20,6 @@ export const reports = defineResource({
     runtime: 'Device runtime',
     startCount_one: '{{count}} start',
     startCount_other: '{{count}} starts',
-    hourUnit: 'h',
     export: {
       workbook: 'Export report as XLSX',
       preparing: 'Preparing the file…',
@@ -43,7 +42,6 @@ export const reports = defineResource({
     definitions: '越限按测点当前的上下限统计。数据完整率为有数据的小时数占比，已考虑各测点的上报间隔。',
     runtime: '设备运行时长',
     startCount_other: '启动 {{count}} 次',
-    hourUnit: '小时',
     export: {
       workbook: '导出月报（XLSX）',
       preparing: '正在生成文件…',

@@ -8,6 +8,7 @@ export const time = defineResource({
     minutes: '{{count}} min',
     hours: '{{count}} h',
     days: '{{count}} d',
+    hourUnit: 'h',
     // date-fns format patterns
     patterns: { day: 'MMM d', date: 'MMM d, yyyy', month: 'MMMM yyyy' },
   },
@@ -18,6 +19,7 @@ export const time = defineResource({
     minutes: '{{count}} 分钟',
     hours: '{{count}} 小时',
     days: '{{count}} 天',
+    hourUnit: '小时',
     patterns: { day: 'M月d日', date: 'yyyy年M月d日', month: 'yyyy年M月' },
   },
 });

@@ -45,6 +45,7 @@ export const AlarmCard = memo(function AlarmCardContent({
   const isClosed = alarm.status === 'closed';
   const tone = ALARM_LEVEL_TONES[alarm.level];
   const startTime = formatTime(t, alarm.startAt, now);
+  const since = t('alarms.since', { time: startTime });
   const duration = formatDuration(t, getAlarmDurationMs(alarm, now));
   const condition = t(alarm.kind === 'device_fault' ? 'alarms.fault' : 'alarms.noData');
 
@@ -81,9 +82,7 @@ export const AlarmCard = memo(function AlarmCardContent({
         ) : (
           <Row>
             <Column fill>
-              <Text size="caption" color="text3">{`${t('alarms.since', {
-                time: startTime,
-              })} · ${duration}`}</Text>
+              <Text size="caption" color="text3">{`${since} · ${duration}`}</Text>
               {alarm.ackBy && (
                 <Text size="caption" color="text3">
                   {describeAcknowledgment(t, alarm, user.id)}
@@ -109,5 +108,5 @@ const useStyles = createThemedStyles(theme => ({
     paddingBottom: COMPACT_SPACING,
     paddingTop: spacing.sm,
   },
-  action: { maxWidth: '60%' },
+  action: { maxWidth: '60%', minWidth: 88 },
 }));

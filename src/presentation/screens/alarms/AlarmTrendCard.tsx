@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../../data/api/types';
 import { useAlarmTrend } from '../../../data/queries/trends';
+import { ChartCard } from '../../components/ChartCard';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { getUsableData } from '../../components/QueryState';
 import { Skeleton } from '../../components/Skeleton';
-import { ChartCard } from '../analysis/ChartCard';
 import { TrendChart } from '../trend/TrendChart';
 
 const CHART_HEIGHT = 200;

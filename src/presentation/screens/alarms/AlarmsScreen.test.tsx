@@ -100,3 +100,13 @@ test('a failed bulk acknowledgment keeps the selection', async () => {
   await screen.findByText('Try again.');
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
 });
+
+test('an open close form is disabled with the reason when the phone goes offline', async () => {
+  const { controls } = await openAlarms({ status: 'acknowledged' });
+  await pressButton('Close with note');
+
+  await act(() => controls.network.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Close alarm' })).toBeDisabled();
+  expect(screen.getByText('This needs a connection to the server.')).toBeOnTheScreen();
+});

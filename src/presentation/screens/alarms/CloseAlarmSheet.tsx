@@ -38,6 +38,7 @@ export function CloseAlarmSheet({ alarm, onClose }: { alarm: Alarm; onClose: () 
       title={t('alarms.close.title')}
       description={`${getAlarmTitle(t, alarm)} · ${alarm.siteName}`}
       confirmLabel={t('alarms.close.submit')}
+      needsConnection
       isDismissible={!formState.isDirty}
       isLoading={closeAlarm.isPending}
       error={closeAlarm.error}

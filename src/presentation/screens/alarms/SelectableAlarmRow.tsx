@@ -60,5 +60,5 @@ const useStyles = createThemedStyles(theme => ({
     gap: COMPACT_SPACING,
     padding: COMPACT_SPACING,
   },
-  selected: { backgroundColor: theme.tones.primary.tint, borderColor: theme.tones.primary.graphic },
+  selected: { backgroundColor: theme.highlight, borderColor: theme.tones.primary.graphic },
 }));

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
+
+import { useBackHandler } from '../../hooks/useBackHandler';
 
 interface AlarmSelection {
   /** Null outside selection mode. */
@@ -12,19 +12,7 @@ interface AlarmSelection {
 /** Android's back button ends selection mode before it leaves the screen. */
 export function useAlarmSelection(): AlarmSelection {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const isSelecting = selectedIds !== null;
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  useBackHandler(selectedIds !== null, () => setSelectedIds(null));
   const toggleAlarm = (alarmId: string): void =>
     setSelectedIds(
       ids => ids && (ids.includes(alarmId) ? ids.filter(id => id !== alarmId) : [...ids, alarmId]),

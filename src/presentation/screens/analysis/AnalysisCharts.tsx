@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { Analysis } from '../../../data/queries/analysis';
 import { Card } from '../../components/Card';
+import { ChartCard } from '../../components/ChartCard';
 import { EmptyState } from '../../components/EmptyState';
 import { ALARM_LEVEL_TONES, ALARM_LEVELS } from '../alarms/appearance';
 import { LevelCountPills } from './AlarmTotals';
-import { ChartCard } from './ChartCard';
 import { DayChart } from './DayChart';
 import { RankingCard } from './RankingCard';
-import { useOpenAlarms } from './useOpenAlarms';
+import { useShowAlarms } from './useShowAlarms';
 
 export function AnalysisCharts({ analysis }: { analysis: Analysis }): ReactNode {
   const { t } = useTranslation();
-  const openAlarms = useOpenAlarms(analysis);
+  const showAlarms = useShowAlarms(analysis);
   if (analysis.totalCount === 0) {
     return (
       <Card>
@@ -31,7 +31,7 @@ export function AnalysisCharts({ analysis }: { analysis: Analysis }): ReactNode 
       <ChartCard title={t('analysis.byDay')} legend={<LevelCountPills counts={analysis.countsByLevel} />}>
         <DayChart
           days={analysis.countsByDay}
-          onOpenDay={date => openAlarms(t('analysis.raised'), { from: date, to: date })}
+          onOpenDay={date => showAlarms(t('analysis.raised'), { from: date, to: date })}
         />
       </ChartCard>
       <RankingCard
@@ -40,7 +40,7 @@ export function AnalysisCharts({ analysis }: { analysis: Analysis }): ReactNode 
           id: pointId,
           label: `${pointName} · ${siteName}`,
           count,
-          onPress: () => openAlarms(pointName, { pointId }),
+          onPress: () => showAlarms(pointName, { pointId }),
         }))}
       />
       <RankingCard
@@ -49,7 +49,7 @@ export function AnalysisCharts({ analysis }: { analysis: Analysis }): ReactNode 
           id: siteId,
           label: siteName,
           count,
-          onPress: () => openAlarms(siteName, { siteId }),
+          onPress: () => showAlarms(siteName, { siteId }),
         }))}
       />
       <RankingCard
@@ -59,7 +59,7 @@ export function AnalysisCharts({ analysis }: { analysis: Analysis }): ReactNode 
           label: t(`alarms.levels.${level}`),
           count: analysis.countsByLevel[level],
           tone: ALARM_LEVEL_TONES[level],
-          onPress: () => openAlarms(t(`alarms.levels.${level}`), { level }),
+          onPress: () => showAlarms(t(`alarms.levels.${level}`), { level }),
         }))}
       />
     </>

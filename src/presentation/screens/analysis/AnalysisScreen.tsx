@@ -14,7 +14,7 @@ import { AlarmTotals } from './AlarmTotals';
 import { AnalysisCharts } from './AnalysisCharts';
 import { DateRangeSheet } from './DateRangeSheet';
 import { LongOpenAlarms, RepeatingPoints } from './Findings';
-import { formatDateRange } from './formatDates';
+import { formatDateRange } from './formatDateRange';
 
 const PRESET_DAY_COUNTS = [7, 30, MAX_ANALYSIS_DAY_COUNT];
 

@@ -14,7 +14,7 @@ import { MonthStepper } from '../../components/MonthStepper';
 import { ConfirmSheet } from '../../components/Sheet';
 import { useNow } from '../../hooks/useNow';
 import { Calendar } from './Calendar';
-import { formatDateRange } from './formatDates';
+import { formatDateRange } from './formatDateRange';
 
 interface DateRangeSheetProps {
   initialRange?: DateRange;

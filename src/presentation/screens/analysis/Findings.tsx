@@ -10,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatDuration } from '../../i18n/timeFormat';
 import { useStackNavigation } from '../../navigation/types';
 import { ALARM_KIND_ICONS, ALARM_LEVEL_TONES, getAlarmDurationMs, getAlarmTitle } from '../alarms/appearance';
-import { useOpenAlarms } from './useOpenAlarms';
+import { useShowAlarms } from './useShowAlarms';
 
 export function LongOpenAlarms({ analysis }: { analysis: Analysis }): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function LongOpenAlarms({ analysis }: { analysis: Analysis }): ReactNode 
 
 export function RepeatingPoints({ analysis }: { analysis: Analysis }): ReactNode {
   const { t } = useTranslation();
-  const openAlarms = useOpenAlarms(analysis);
+  const showAlarms = useShowAlarms(analysis);
   return (
     <Section title={t('analysis.repeating')}>
       {analysis.repeatingPoints.length === 0 ? (
@@ -66,7 +66,7 @@ export function RepeatingPoints({ analysis }: { analysis: Analysis }): ReactNode
               tone="warning"
               title={pointName}
               subtitle={`${siteName} · ${t('analysis.peak', { count: peakCount })}`}
-              onPress={() => openAlarms(pointName, { pointId })}
+              onPress={() => showAlarms(pointName, { pointId })}
             />
           ))}
         </RowGroup>

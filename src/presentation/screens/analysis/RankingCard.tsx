@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ChartCard } from '../../components/ChartCard';
 import { FractionBar } from '../../components/FractionBar';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, spacing, type Tone } from '../../theme/tokens';
-import { ChartCard } from './ChartCard';
 
 interface RankingEntry {
   id: string;

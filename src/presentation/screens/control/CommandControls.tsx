@@ -16,6 +16,9 @@ import { CommandStatusCard } from './CommandStatusCard';
 import { ConfirmCommandSheet } from './ConfirmCommandSheet';
 import { SetValueSheet } from './SetValueSheet';
 
+// iOS does not present a modal while another one is being dismissed.
+const SHEET_DISMISSAL_DELAY_MS = 100;
+
 interface CommandControlsProps {
   site: SiteDetail;
   device: Device;
@@ -45,9 +48,13 @@ export function CommandControls({ site, device, recentCommands }: CommandControl
     setRequest(null);
   }
 
-  function askToConfirm(action: CommandAction, value: number | null = null): void {
-    setIsEnteringValue(false);
+  function openConfirmation(action: CommandAction, value: number | null = null): void {
     setRequest({ id: createUuid(), action, value });
+  }
+
+  function submitValue(value: number): void {
+    setIsEnteringValue(false);
+    setTimeout(() => openConfirmation('set', value), SHEET_DISMISSAL_DELAY_MS);
   }
 
   return (
@@ -61,7 +68,7 @@ export function CommandControls({ site, device, recentCommands }: CommandControl
             variant="outline"
             size="large"
             disabled={getBlockReason(action, conditions) !== null}
-            onPress={() => (action === 'set' ? setIsEnteringValue(true) : askToConfirm(action))}
+            onPress={() => (action === 'set' ? setIsEnteringValue(true) : openConfirmation(action))}
             style={styles.action}
           />
         ))}
@@ -72,7 +79,7 @@ export function CommandControls({ site, device, recentCommands }: CommandControl
         <SetValueSheet
           device={device}
           limits={limits}
-          onSubmit={value => askToConfirm('set', value)}
+          onSubmit={submitValue}
           onClose={() => setIsEnteringValue(false)}
         />
       )}

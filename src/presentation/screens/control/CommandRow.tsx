@@ -6,7 +6,7 @@ import { ListRow, RowGroup } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/timeFormat';
-import { ACTION_ICONS, describeProblem, getCommandTitle, STATUS_TONES } from './appearance';
+import { ACTION_ICONS, COMMAND_STATUS_TONES, describeFailure, getCommandTitle } from './appearance';
 
 export function CommandRow({ command }: { command: Command }): ReactNode {
   const { t } = useTranslation();
@@ -17,9 +17,9 @@ export function CommandRow({ command }: { command: Command }): ReactNode {
       <ListRow
         icon={ACTION_ICONS[command.action]}
         title={getCommandTitle(t, command)}
-        subtitle={[sender, ...describeProblem(t, command, now)].join('\n')}
+        subtitle={[sender, ...describeFailure(t, command, now)].join('\n')}
         trailing={
-          <Pill tone={STATUS_TONES[command.status]} label={t(`control.statuses.${command.status}`)} />
+          <Pill tone={COMMAND_STATUS_TONES[command.status]} label={t(`control.statuses.${command.status}`)} />
         }
       />
     </RowGroup>

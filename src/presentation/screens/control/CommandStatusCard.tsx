@@ -1,18 +1,18 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Command } from '../../../data/queries/commands';
 import { Card } from '../../components/Card';
+import { FractionBar } from '../../components/FractionBar';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { COMPACT_SPACING, radius } from '../../theme/tokens';
-import { describeProblem, getCommandTitle, STATUS_TONES } from './appearance';
+import { COMPACT_SPACING } from '../../theme/tokens';
+import { COMMAND_STATUS_TONES, describeFailure, getCommandTitle } from './appearance';
 
 // After this long, a finished command appears only in the history.
 const RESULT_DISPLAY_DURATION_MS = 10 * 60_000;
@@ -26,7 +26,7 @@ const STATUS_ICONS: Record<Command['status'], IconName> = {
 
 function describeOutcome(t: TFunction, command: Command, now: number): string[] {
   if (command.status !== 'pending') {
-    return command.status === 'done' ? [t('control.outcomes.done')] : describeProblem(t, command, now);
+    return command.status === 'done' ? [t('control.outcomes.done')] : describeFailure(t, command, now);
   }
   if (now >= Date.parse(command.expiresAt)) {
     return [t('control.outcomes.overdue')];
@@ -37,7 +37,6 @@ function describeOutcome(t: TFunction, command: Command, now: number): string[] 
 /** The newest command: its countdown while it is pending, and then its outcome. */
 export function CommandStatusCard({ command }: { command: Command }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const now = useNow(1000);
   if (command.resolvedAt && now - Date.parse(command.resolvedAt) > RESULT_DISPLAY_DURATION_MS) {
     return null;
@@ -45,7 +44,7 @@ export function CommandStatusCard({ command }: { command: Command }): ReactNode 
   const expiresAt = Date.parse(command.expiresAt);
   const totalMs = expiresAt - Date.parse(command.createdAt);
   const remainingMs = Math.min(totalMs, Math.max(0, expiresAt - now));
-  const tone = STATUS_TONES[command.status];
+  const tone = COMMAND_STATUS_TONES[command.status];
   return (
     <Card style={styles.card}>
       <Row gap={COMPACT_SPACING} align="flex-start">
@@ -63,9 +62,9 @@ export function CommandStatusCard({ command }: { command: Command }): ReactNode 
       </Row>
       {command.status === 'pending' && (
         <Row gap={COMPACT_SPACING}>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${(100 * remainingMs) / totalMs}%` }]} />
-          </View>
+          <Column fill>
+            <FractionBar fraction={remainingMs / totalMs} />
+          </Column>
           <Text role="timer" size="small" weight="600" color="primary">
             {t('control.secondsLeft', { count: Math.ceil(remainingMs / 1000) })}
           </Text>
@@ -75,8 +74,6 @@ export function CommandStatusCard({ command }: { command: Command }): ReactNode 
   );
 }
 
-const useStyles = createThemedStyles(theme => ({
+const styles = StyleSheet.create({
   card: { gap: COMPACT_SPACING },
-  track: { backgroundColor: theme.border, borderRadius: radius.pill, flex: 1, height: 6 },
-  bar: { backgroundColor: theme.tones.primary.graphic, borderRadius: radius.pill, height: 6 },
-}));
+});

@@ -85,7 +85,7 @@ function DeviceControl({ site, device }: { site: SiteDetail; device: Device }): 
             <StatTile
               label={t('control.runtime.today')}
               value={formatHours(device.today.runtimeS)}
-              unit={t('control.runtime.hourUnit')}
+              unit={t('time.hourUnit')}
             />
             <StatTile label={t('control.runtime.startsToday')} value={String(device.today.startCount)} />
           </Row>

@@ -1,19 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Device } from '../../../data/api/types';
 import { useCurrentUser } from '../../../data/ServicesContext';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Column, Row } from '../../components/Layout';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { TitledCard } from '../../components/TitledCard';
 import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/timeFormat';
-import { COMPACT_SPACING } from '../../theme/tokens';
 import { ReleaseLockoutSheet, SetLockoutSheet } from './LockoutSheets';
 
 export function LockoutCard({ device }: { device: Device }): ReactNode {
@@ -27,21 +23,15 @@ export function LockoutCard({ device }: { device: Device }): ReactNode {
   return (
     <>
       {lockout ? (
-        <Card style={styles.card}>
-          <Row gap={COMPACT_SPACING}>
-            <IconTile icon="lock" tone="warning" />
-            <Column fill>
-              <Text role="heading" weight="600">
-                {t('control.lockout.title')}
-              </Text>
-              <Text size="small" color="text2">
-                {t('control.lockout.owner', {
-                  name: lockout.userName,
-                  time: formatTime(t, lockout.lockedAt, now),
-                })}
-              </Text>
-            </Column>
-          </Row>
+        <TitledCard
+          icon="lock"
+          tone="warning"
+          title={t('control.lockout.title')}
+          subtitle={t('control.lockout.owner', {
+            name: lockout.userName,
+            time: formatTime(t, lockout.lockedAt, now),
+          })}
+        >
           <Text>{lockout.reason}</Text>
           <Notice tone="warning" message={t('control.lockout.isolation')} />
           {lockout.userId === user.id || user.role === 'admin' ? (
@@ -56,13 +46,13 @@ export function LockoutCard({ device }: { device: Device }): ReactNode {
               {t('control.lockout.notOwner', { name: lockout.userName })}
             </Text>
           )}
-        </Card>
+        </TitledCard>
       ) : (
         <RowGroup>
           <ListRow
             icon="lock-outline"
             title={t('control.lockout.title')}
-            subtitle={t('control.lockout.invitation')}
+            subtitle={t('control.lockout.description')}
             onPress={() => setIsLocking(true)}
           />
         </RowGroup>
@@ -74,7 +64,3 @@ export function LockoutCard({ device }: { device: Device }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: COMPACT_SPACING },
-});

@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import type { Device } from '../../../data/api/types';
 import { useReleaseLockout, useSetLockout } from '../../../data/queries/deviceOperation';
-import { useIsOnline } from '../../../data/ServicesContext';
 import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/Sheet';
 import { FormTextField } from '../../components/TextField';
@@ -19,7 +18,6 @@ interface LockoutSheetProps {
 
 export function SetLockoutSheet({ device, onClose }: LockoutSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const setLockout = useSetLockout(device);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ reason: createRequiredTextSchema(t, MAX_NOTE_LENGTH) })),
@@ -34,22 +32,20 @@ export function SetLockoutSheet({ device, onClose }: LockoutSheetProps): ReactNo
       confirmLabel={t('control.lockout.lock')}
       isDismissible={!formState.isDirty}
       isLoading={setLockout.isPending}
-      isConfirmDisabled={!isOnline}
+      needsConnection
       error={setLockout.error}
       onConfirm={handleSubmit(values => setLockout.mutate(values, { onSuccess: onClose }))}
       onClose={onClose}
     >
+      <FormTextField control={control} name="reason" label={t('control.lockout.reason')} multiline />
       <Notice tone="warning" message={t('control.lockout.isolation')} />
       {device.state === 'running' && <Notice tone="danger" message={t('control.lockout.stillRunning')} />}
-      <FormTextField control={control} name="reason" label={t('control.lockout.reason')} multiline />
-      {!isOnline && <Notice tone="neutral" message={t('common.needsConnection')} />}
     </ConfirmSheet>
   );
 }
 
 export function ReleaseLockoutSheet({ device, onClose }: LockoutSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const releaseLockout = useReleaseLockout(device);
   return (
     <ConfirmSheet
@@ -58,13 +54,12 @@ export function ReleaseLockoutSheet({ device, onClose }: LockoutSheetProps): Rea
       description={t('control.lockout.lockedBy', { name: device.lockout?.userName })}
       confirmLabel={t('control.lockout.releaseConfirm')}
       isLoading={releaseLockout.isPending}
-      isConfirmDisabled={!isOnline}
+      needsConnection
       error={releaseLockout.error}
       onConfirm={() => releaseLockout.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     >
       <Notice tone="warning" message={t('control.lockout.releaseWarning')} />
-      {!isOnline && <Notice tone="neutral" message={t('common.needsConnection')} />}
     </ConfirmSheet>
   );
 }

@@ -14,7 +14,7 @@ export const ACTION_ICONS: Record<Command['action'], IconName> = {
   set: 'tune',
 };
 
-export const STATUS_TONES: Record<Command['status'], Tone> = {
+export const COMMAND_STATUS_TONES: Record<Command['status'], Tone> = {
   pending: 'primary',
   done: 'success',
   failed: 'danger',
@@ -50,7 +50,7 @@ export function getCommandTitle(t: TFunction, command: Command): string {
 }
 
 /** Returns the sentences that explain a failed or timed-out command, and none for any other. */
-export function describeProblem(t: TFunction, command: Command, now: number): string[] {
+export function describeFailure(t: TFunction, command: Command, now: number): string[] {
   const { failureCause, resultAt, resultReason: reason, resultStatus } = command;
   if (command.status === 'pending' || command.status === 'done') {
     return [];

@@ -82,7 +82,7 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactNode {
             />
             <ListRow
               icon="assessment"
-              title={t('me.monthlyReport')}
+              title={t('reports.title')}
               onPress={() => navigation.navigate('MonthlyReport')}
             />
             <ListRow

@@ -89,7 +89,7 @@ export function PreferencesSection(): ReactNode {
           tone="warning"
           icon="notifications-off"
           message={t('me.notifications.permissionDenied')}
-          actionLabel={t('me.notifications.openSettings')}
+          actionLabel={t('common.openSettings')}
           onPress={() => services.adapters.localNotifications.openSettings().catch(console.error)}
         />
       )}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSupportContacts } from '../../../data/queries/settings';
@@ -6,12 +6,12 @@ import { ListRow, RowGroup } from '../../components/ListRow';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
-import { callPhoneNumber, composeMail } from '../../contactLinks';
+import { useContactLinks } from '../../hooks/useContactLinks';
 
 function SupportContacts(): ReactNode {
   const { t } = useTranslation();
   const { data, error, refetch } = useSupportContacts();
-  const [unopenedContact, setUnopenedContact] = useState<string>();
+  const { callPhoneNumber, composeMail, failedContact } = useContactLinks();
   if (!data) {
     return error ? <ErrorNotice error={error} onRetry={() => refetch()} /> : <Skeleton heights={[124]} />;
   }
@@ -28,7 +28,7 @@ function SupportContacts(): ReactNode {
             tone="success"
             title={t('me.support.call')}
             subtitle={supportPhone}
-            onPress={() => callPhoneNumber(supportPhone).catch(() => setUnopenedContact(supportPhone))}
+            onPress={() => callPhoneNumber(supportPhone)}
           />
         ) : null}
         {supportEmail ? (
@@ -37,13 +37,11 @@ function SupportContacts(): ReactNode {
             tone="success"
             title={t('me.support.mail')}
             subtitle={supportEmail}
-            onPress={() => composeMail(supportEmail).catch(() => setUnopenedContact(supportEmail))}
+            onPress={() => composeMail(supportEmail)}
           />
         ) : null}
       </RowGroup>
-      {unopenedContact && (
-        <Notice tone="warning" message={t('me.support.noApp', { contact: unopenedContact })} />
-      )}
+      {failedContact && <Notice tone="warning" message={t('me.support.noApp', { contact: failedContact })} />}
     </>
   );
 }

@@ -52,7 +52,7 @@ export function MessageRow({ message, now, onPress }: MessageRowProps): ReactNod
         <Text size="small" color="text2" numberOfLines={message.linkType ? undefined : 3}>
           {message.body}
         </Text>
-        <Text size="caption" color={message.read ? 'text3' : 'text2'}>
+        <Text size="caption" color="text3">
           {caption}
         </Text>
       </Column>
@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(theme => ({
     paddingHorizontal: spacing.md,
     paddingVertical: COMPACT_SPACING,
   },
-  unreadRow: { backgroundColor: theme.tones.primary.tint },
+  unreadRow: { backgroundColor: theme.highlight },
   title: { flex: 1 },
   dot: {
     backgroundColor: theme.tones.primary.graphic,

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../data/api/types';
-import { ALARM_LEVELS } from '../alarms/appearance';
+import { ChartCard } from '../../components/ChartCard';
+import { ALARM_LEVEL_TONES, ALARM_LEVELS } from '../alarms/appearance';
 import { AlarmTotals } from '../analysis/AlarmTotals';
-import { ChartCard } from '../analysis/ChartCard';
 import { EVENT_TYPES } from '../events/appearance';
-import { Figures } from './Figures';
+import { StatRow } from './StatRow';
 
 export function ActivitySummary({ activity }: { activity: Schemas['Activity'] }): ReactNode {
   const { t } = useTranslation();
@@ -15,16 +15,17 @@ export function ActivitySummary({ activity }: { activity: Schemas['Activity'] })
     <>
       <AlarmTotals counts={alarmCounts} meanTimeToCloseS={meanTimeToCloseS} />
       <ChartCard title={t('reports.alarmsByLevel')}>
-        <Figures
-          figures={ALARM_LEVELS.map(level => ({
+        <StatRow
+          stats={ALARM_LEVELS.map(level => ({
             label: t(`alarms.levels.${level}`),
             value: alarmCounts[level],
+            color: alarmCounts[level] > 0 ? ALARM_LEVEL_TONES[level] : 'text1',
           }))}
         />
       </ChartCard>
       <ChartCard title={t('reports.eventsByType')}>
-        <Figures
-          figures={EVENT_TYPES.map(type => ({ label: t(`events.types.${type}`), value: eventCounts[type] }))}
+        <StatRow
+          stats={EVENT_TYPES.map(type => ({ label: t(`events.types.${type}`), value: eventCounts[type] }))}
         />
       </ChartCard>
     </>

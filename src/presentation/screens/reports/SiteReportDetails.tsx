@@ -5,6 +5,7 @@ import type { Schemas } from '../../../data/api/types';
 import type { SiteReport } from '../../../data/queries/reports';
 import { formatNumber } from '../../../domain/numbers';
 import { formatAverage } from '../../../domain/trends';
+import { ChartCard } from '../../components/ChartCard';
 import { Column } from '../../components/Layout';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -13,10 +14,10 @@ import { Quantity } from '../../components/Quantity';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
-import { ChartCard } from '../analysis/ChartCard';
+import { formatHours } from '../control/appearance';
 import { getPointLabel } from '../trend/PointPicker';
 import { Completeness } from './Completeness';
-import { Figures } from './Figures';
+import { StatRow } from './StatRow';
 
 function PointReportCard({ point }: { point: Schemas['PointReport'] }): ReactNode {
   const { t } = useTranslation();
@@ -39,8 +40,8 @@ function PointReportCard({ point }: { point: Schemas['PointReport'] }): ReactNod
         </Text>
       ) : (
         <Column gap={spacing.sm}>
-          <Figures
-            figures={[
+          <StatRow
+            stats={[
               { label: t('trend.min'), value: formatNumber(min) },
               { label: t('trend.average'), value: formatAverage({ min, max, avg }) },
               { label: t('trend.max'), value: formatNumber(max) },
@@ -76,11 +77,7 @@ export function SiteReportDetails({ site }: { site: SiteReport }): ReactNode {
                 title={device.name}
                 subtitle={t('reports.startCount', { count: device.startCount })}
                 trailing={
-                  <Quantity
-                    size="title"
-                    value={(device.runtimeS / 3600).toFixed(1)}
-                    unit={t('reports.hourUnit')}
-                  />
+                  <Quantity size="title" value={formatHours(device.runtimeS)} unit={t('time.hourUnit')} />
                 }
               />
             ))}

@@ -6,7 +6,7 @@ import { useSupportContacts } from '../../../data/queries/settings';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { callPhoneNumber, composeMail } from '../../contactLinks';
+import { useContactLinks } from '../../hooks/useContactLinks';
 import { updatePreferences, usePreferences } from '../../stores/preferencesStore';
 import { ServerSheet } from './ServerSheet';
 
@@ -15,8 +15,7 @@ export function SignInFooter(): ReactNode {
   const otherLanguage = usePreferences(state => (state.language === 'zh' ? 'en' : 'zh'));
   const { supportPhone, supportEmail } = useSupportContacts().data ?? {};
   const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
-  // Shown as selectable text when the phone has no app that can open it.
-  const [unopenedContact, setUnopenedContact] = useState<string>();
+  const { callPhoneNumber, composeMail, failedContact } = useContactLinks();
   return (
     <Column align="center" justify="flex-end" style={styles.footer}>
       <Row wrap justify="center">
@@ -24,20 +23,24 @@ export function SignInFooter(): ReactNode {
           <Button
             variant="text"
             icon="call"
-            label={t('signIn.callSupport')}
-            onPress={() => callPhoneNumber(supportPhone).catch(() => setUnopenedContact(supportPhone))}
+            label={t('me.support.call')}
+            onPress={() => callPhoneNumber(supportPhone)}
           />
         ) : null}
         {supportEmail ? (
           <Button
             variant="text"
             icon="mail-outline"
-            label={t('signIn.mailSupport')}
-            onPress={() => composeMail(supportEmail).catch(() => setUnopenedContact(supportEmail))}
+            label={t('me.support.mail')}
+            onPress={() => composeMail(supportEmail)}
           />
         ) : null}
       </Row>
-      {unopenedContact && <Text selectable>{unopenedContact}</Text>}
+      {failedContact && (
+        <Text selectable size="small" color="warning" align="center">
+          {t('me.support.noApp', { contact: failedContact })}
+        </Text>
+      )}
       <Row wrap justify="center">
         <Button
           variant="text"

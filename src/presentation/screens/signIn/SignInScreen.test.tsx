@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { InMemoryServer } from '../../../../dev/inMemoryServer/InMemoryServer';
 import { Refusal } from '../../../../dev/inMemoryServer/refusals';
@@ -68,4 +69,16 @@ test('a release build refuses an HTTP server address', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText(/Enter an HTTPS address/)).toBeOnTheScreen();
+});
+
+test("Android's back button returns from the code to the identifier", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp(new InMemoryServer(), { isSignedIn: false });
+  await requestCode();
+  await screen.findByLabelText('Code');
+  const [, pressBack] = addEventListener.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(screen.getByLabelText('E-mail or phone')).toHaveDisplayValue('operator@example.com');
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { CodeStep } from './CodeStep';
@@ -18,6 +19,7 @@ export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const [identifier, setIdentifier] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  useBackHandler(isCodeSent, () => setIsCodeSent(false));
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView

@@ -6,16 +6,16 @@ import { StyleSheet } from 'react-native';
 import type { AlarmSummary, Site } from '../../../data/api/types';
 import { formatQuantity } from '../../../domain/numbers';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../i18n/timeFormat';
 import { useStackNavigation } from '../../navigation/types';
-import { COMPACT_SPACING, spacing, type Tone } from '../../theme/tokens';
+import { COMPACT_SPACING, spacing } from '../../theme/tokens';
 import { ALARM_LEVEL_TONES, getAlarmTitle } from '../alarms/appearance';
 import { SITE_TYPE_ICONS } from './appearance';
+import { DetailLine } from './DetailLine';
 import { describeInspectionDue, getDaysUntilInspection, getInspectionTone } from './inspection';
 import { SiteStatusPill } from './SiteStatusPill';
 
@@ -28,17 +28,6 @@ function describeAlarms(t: TFunction, topAlarm: AlarmSummary, openAlarmCount: nu
   return openAlarmCount > 1
     ? `${description} · ${t('sites.moreAlarms', { count: openAlarmCount - 1 })}`
     : description;
-}
-
-function DetailLine({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactNode {
-  return (
-    <Row gap={6} style={styles.detailLine}>
-      <Icon name={icon} size={16} color={tone} />
-      <Text size="small" color={tone} style={styles.detailText}>
-        {text}
-      </Text>
-    </Row>
-  );
 }
 
 export const SiteCard = memo(function SiteCardContent({ site }: { site: Site }): ReactNode {
@@ -62,19 +51,23 @@ export const SiteCard = memo(function SiteCardContent({ site }: { site: Site }):
         </Column>
         <SiteStatusPill status={site.status} />
       </Row>
-      {topAlarm && (
-        <DetailLine
-          icon="error"
-          tone={ALARM_LEVEL_TONES[topAlarm.level]}
-          text={describeAlarms(t, topAlarm, site.openAlarmCount)}
-        />
-      )}
-      {inspectionDayCount !== null && (
-        <DetailLine
-          icon="event"
-          tone={getInspectionTone(inspectionDayCount)}
-          text={describeInspectionDue(t, inspectionDayCount)}
-        />
+      {(topAlarm || inspectionDayCount !== null) && (
+        <Column gap={spacing.xs} style={styles.details}>
+          {topAlarm && (
+            <DetailLine
+              icon="error"
+              tone={ALARM_LEVEL_TONES[topAlarm.level]}
+              text={describeAlarms(t, topAlarm, site.openAlarmCount)}
+            />
+          )}
+          {inspectionDayCount !== null && (
+            <DetailLine
+              icon="event"
+              tone={getInspectionTone(inspectionDayCount)}
+              text={describeInspectionDue(t, inspectionDayCount)}
+            />
+          )}
+        </Column>
       )}
     </Card>
   );
@@ -82,6 +75,5 @@ export const SiteCard = memo(function SiteCardContent({ site }: { site: Site }):
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: 14 },
-  detailLine: { marginLeft: TILE_SIZE + COMPACT_SPACING },
-  detailText: { flex: 1 },
+  details: { marginLeft: TILE_SIZE + COMPACT_SPACING },
 });

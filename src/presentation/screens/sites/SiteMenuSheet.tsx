@@ -17,7 +17,7 @@ export function SiteMenuSheet({ site, onClose }: { site: Site; onClose: () => vo
       items={[
         {
           icon: 'assessment',
-          title: t('sites.detail.monthlyReport'),
+          title: t('reports.title'),
           onPress: () => navigation.navigate('MonthlyReport', { siteId: site.id }),
         },
         isAdmin && {

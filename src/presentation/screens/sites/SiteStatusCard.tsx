@@ -11,15 +11,11 @@ import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/timeFormat';
 import { useStackNavigation } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
-import {
-  describeInspectionDue,
-  describeLastInspection,
-  getDaysUntilInspection,
-  getInspectionTone,
-} from './inspection';
+import { DetailLine } from './DetailLine';
+import { describeInspectionDue, describeLastInspection, getDaysUntilInspection } from './inspection';
 import { SiteStatusPill } from './SiteStatusPill';
 
-export function describeOpenAlarms(
+function describeOpenAlarms(
   t: TFunction,
   { openAlarmCount: count, criticalAlarmCount: criticalCount }: Site,
 ): string {
@@ -52,6 +48,12 @@ export function SiteStatusCard({ site }: { site: Site }): ReactNode {
           </Column>
           <SiteStatusPill status={site.status} />
         </Row>
+        {site.status === 'offline' && site.lastReportAt && (
+          <DetailLine icon="sensors-off" tone="neutral" text={t('sites.detail.readOnly')} />
+        )}
+        {inspectionDayCount !== null && inspectionDayCount > 0 && (
+          <DetailLine icon="event" tone="neutral" text={describeInspectionDue(t, inspectionDayCount)} />
+        )}
         {site.openAlarmCount > 0 && (
           <Notice
             tone={site.criticalAlarmCount > 0 ? 'danger' : 'warning'}
@@ -59,16 +61,13 @@ export function SiteStatusCard({ site }: { site: Site }): ReactNode {
             onPress={() => navigation.push('Alarms', { siteId: site.id })}
           />
         )}
-        {inspectionDayCount !== null && (
+        {inspectionDayCount !== null && inspectionDayCount <= 0 && (
           <Notice
-            tone={getInspectionTone(inspectionDayCount)}
+            tone="warning"
             icon="event"
             message={describeInspectionDue(t, inspectionDayCount)}
             onPress={() => navigation.navigate('SiteEvents', { siteId: site.id })}
           />
-        )}
-        {site.status === 'offline' && site.lastReportAt && (
-          <Notice tone="neutral" icon="sensors-off" message={t('sites.detail.readOnly')} />
         )}
       </Column>
     </Card>

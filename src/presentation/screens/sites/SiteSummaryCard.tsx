@@ -7,7 +7,7 @@ import { useCurrentUser } from '../../../data/ServicesContext';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { brand, COMPACT_SPACING, darkTheme, radius, spacing } from '../../theme/tokens';
+import { brand, COMPACT_SPACING, darkTheme, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { SITE_STATUS_TONES, SITE_STATUSES } from './appearance';
 import type { SiteFilter } from './siteFilter';
 
@@ -49,14 +49,15 @@ export function SiteSummaryCard({ sites, selectedStatus, onSelectStatus }: SiteS
           <Touchable
             key={status}
             aria-selected={status === selectedStatus}
-            hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
             onPress={() => onSelectStatus(status === selectedStatus ? 'all' : status)}
-            style={[styles.chip, status === selectedStatus && styles.selectedChip]}
+            style={styles.touchTarget}
           >
-            <View style={[styles.dot, { backgroundColor }]} />
-            <Text size="small" weight="500" style={styles.text}>
-              {t('sites.statusCount', { count, status: t(`sites.statuses.${status}`) })}
-            </Text>
+            <View style={[styles.chip, status === selectedStatus && styles.selectedChip]}>
+              <View style={[styles.dot, { backgroundColor }]} />
+              <Text size="small" weight="500" style={styles.text}>
+                {t('sites.statusCount', { count, status: t(`sites.statuses.${status}`) })}
+              </Text>
+            </View>
           </Touchable>
         ))}
       </Row>
@@ -73,7 +74,9 @@ const styles = StyleSheet.create({
   },
   text: { color: brand.white },
   bar: { borderRadius: radius.pill, height: 6, minWidth: 6 },
-  chips: { marginTop: 2 },
+  // The margins cancel the part of each touch target that is outside its chip.
+  chips: { marginBottom: -spacing.sm, marginTop: -6, rowGap: 0 },
+  touchTarget: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   chip: {
     alignItems: 'center',
     backgroundColor: brand.translucentWhite,

@@ -66,7 +66,8 @@ export function ThresholdLines({
   unit,
 }: LayerProps<{ domain: ChartDomain; thresholds: Thresholds; unit: string | null }>): ReactNode {
   const { t } = useTranslation();
-  const { danger } = useTheme().tones;
+  const theme = useTheme();
+  const { danger } = theme.tones;
   if (!x || !y) {
     return null;
   }
@@ -78,6 +79,8 @@ export function ThresholdLines({
       return null;
     }
     const lineY = y(threshold);
+    const label = t(`trend.thresholds.${side}`, { value: formatQuantity(threshold, unit) });
+    const labelProps = { x: left + spacing.xs, y: lineY - 5, children: label };
     const edgeY = y(side === 'high' ? domain.valueAxis.max : domain.valueAxis.min);
     return (
       <G key={side}>
@@ -90,9 +93,9 @@ export function ThresholdLines({
           fillOpacity={0.07}
         />
         <Line x1={left} x2={right} y1={lineY} y2={lineY} stroke={danger.graphic} strokeDasharray="4 4" />
-        <ChartLabel x={left + spacing.xs} y={lineY - 5} fill={danger.text}>
-          {t(`trend.thresholds.${side}`, { value: formatQuantity(threshold, unit) })}
-        </ChartLabel>
+        {/* The outline keeps the label legible where the line crosses it. */}
+        <ChartLabel {...labelProps} stroke={theme.card} strokeWidth={3} strokeLinejoin="round" />
+        <ChartLabel {...labelProps} fill={danger.text} />
       </G>
     );
   });

@@ -4,12 +4,12 @@ import type { AlarmFilter } from '../../../data/queries/alarms';
 import type { DateRange } from '../../../domain/dateRanges';
 import { useNow } from '../../hooks/useNow';
 import { useStackNavigation } from '../../navigation/types';
-import { formatDateRange } from './formatDates';
+import { formatDateRange } from './formatDateRange';
 
-type OpenAlarms = (title: string, filter: AlarmFilter & Partial<DateRange>) => void;
+type ShowAlarms = (title: string, filter: AlarmFilter & Partial<DateRange>) => void;
 
 /** Returns a function that lists the alarms behind a figure. They are within `range` unless `filter` has dates. */
-export function useOpenAlarms(range: DateRange): OpenAlarms {
+export function useShowAlarms(range: DateRange): ShowAlarms {
   const { t } = useTranslation();
   const now = useNow();
   const navigation = useStackNavigation();

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { COMPACT_SPACING, spacing } from '../../theme/tokens';
+import { COMPACT_SPACING, spacing } from '../theme/tokens';
+import { Card } from './Card';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 export function ChartCard({
   title,
@@ -14,7 +14,7 @@ export function ChartCard({
   return (
     <Card style={styles.card}>
       <Row wrap gap={6} style={styles.header}>
-        <Text role="heading" weight="500" style={styles.title}>
+        <Text role="heading" weight="600" style={styles.title}>
           {title}
         </Text>
         {legend}
@@ -27,5 +27,5 @@ export function ChartCard({
 const styles = StyleSheet.create({
   card: { paddingVertical: COMPACT_SPACING },
   header: { marginBottom: spacing.xs },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });
