@@ -41,7 +41,7 @@ test('a custom range can be picked backwards across months', async () => {
   await pressButton('Dec 30, 2026');
   await pressButton('Show 4 days');
 
-  expect(await screen.findByText('Dec 30, 2026 – Jan 2')).toBeOnTheScreen();
+  expect(await screen.findByText('Dec 30, 2026 – Jan 2, 2027')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Custom' })).toBeSelected();
 });
 
