@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager
@@ -14,6 +15,9 @@ from weirline.database import DATABASE_ERRORS, is_database_unavailable
 from weirline.health.models import JobRun
 
 logger = logging.getLogger(__name__)
+
+# A run that hangs, as on a half-open connection, would block every later run of its job.
+JOB_TIMEOUT_S = 60
 
 
 @dataclass(frozen=True)
@@ -44,7 +48,8 @@ async def run_job(context: AppContext, job: Job) -> None:
 
 async def run_scheduled_job(context: AppContext, job: Job) -> None:
     try:
-        await run_job(context, job)
+        async with asyncio.timeout(JOB_TIMEOUT_S):
+            await run_job(context, job)
     except DATABASE_ERRORS as error:
         if not is_database_unavailable(error):
             raise

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import httpx
@@ -9,7 +10,7 @@ from tests.support.database import hold_locks
 from tests.support.factories import Factory
 from weirline.app import create_app
 from weirline.features import JOBS
-from weirline.scheduler import run_job
+from weirline.scheduler import Job, run_job, run_scheduled_job
 
 
 @pytest.fixture(autouse=True)
@@ -53,3 +54,14 @@ async def test_unusable_database_gives_503_with_retry_after(context, method, url
 
     assert_error(response, 503, "unavailable")
     assert response.headers["Retry-After"] == "5"
+
+
+async def test_job_that_hangs_is_cancelled(context, monkeypatch, caplog):
+    async def wait_indefinitely(context, session):
+        await asyncio.Future()
+
+    monkeypatch.setattr("weirline.scheduler.JOB_TIMEOUT_S", 0.05)
+
+    await asyncio.wait_for(run_scheduled_job(context, Job(wait_indefinitely, interval_s=1)), 5)
+
+    assert "TimeoutError" in caplog.text

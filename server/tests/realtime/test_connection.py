@@ -1,9 +1,10 @@
 from uuid import UUID, uuid4
 
+import asyncpg
 import pytest
 
 from tests.support.assertions import assert_error
-from tests.support.database import fetch_rows
+from tests.support.database import fetch_rows, terminate_listen_connection
 from weirline.realtime import client as client_module
 from weirline.realtime import connection as connection_module
 from weirline.realtime.broadcasts import Broadcaster
@@ -61,11 +62,21 @@ async def test_idle_connection_receives_heartbeat(connect_user, monkeypatch, ope
 async def test_listen_reconnect_causes_resync(connect_user, context, operator):
     reader = await connect_user(operator)
 
-    await fetch_rows(
-        context,
-        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND application_name = 'weirline_listener'",
-    )
+    await terminate_listen_connection(context)
+
+    assert await reader.wait_for_event("resync") == {"type": "resync"}
+
+
+async def test_listen_reconnects_after_unexpected_error(connect_user, context, monkeypatch, operator):
+    reader = await connect_user(operator)
+
+    async def fail_once(*arguments, **settings):
+        monkeypatch.undo()
+        raise asyncpg.TargetServerAttributeNotMatched("no primary server")
+
+    monkeypatch.setattr("weirline.realtime.listener.connect_database", fail_once)
+
+    await terminate_listen_connection(context)
 
     assert await reader.wait_for_event("resync") == {"type": "resync"}
 

@@ -17,6 +17,14 @@ async def fetch_rows(context, sql):
         return [tuple(row) for row in await session.execute(text(sql))]
 
 
+async def terminate_listen_connection(context):
+    await fetch_rows(
+        context,
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND application_name = 'weirline_listener'",
+    )
+
+
 @asynccontextmanager
 async def hold_locks(context, sql, **parameters):
     """Run `sql` in a transaction that commits when the block ends."""

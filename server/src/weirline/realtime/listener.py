@@ -54,6 +54,9 @@ class ChangeListener:
                 await self._listen_until_disconnect()
             except DATABASE_ERRORS as error:
                 logger.warning("LISTEN connection failed: %s", type(error).__name__)
+            except Exception:
+                # If this task ended, no command would wake a long poll and no alarm would reach a phone.
+                logger.exception("LISTEN connection failed unexpectedly")
             await asyncio.sleep(RECONNECT_DELAY_S)
 
     async def _listen_until_disconnect(self) -> None:
