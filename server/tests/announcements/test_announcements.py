@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.assertions import assert_error, assert_invalid_field
@@ -39,3 +41,17 @@ async def test_operator_cannot_publish(operator):
 )
 async def test_invalid_field_is_refused(admin, fields, field_name):
     assert_invalid_field(await admin.post("/announcements", json=ANNOUNCEMENT | fields), field_name)
+
+
+@pytest.mark.parametrize("link_type", ["site", "alarm", "document"])
+async def test_link_to_unknown_record_is_refused(admin, link_type):
+    link = {"linkType": link_type, "linkId": str(uuid4())}
+
+    assert_error(await admin.post("/announcements", json=ANNOUNCEMENT | link), 422, "link_not_found")
+
+
+async def test_link_to_deleted_site_is_refused(admin, station):
+    await admin.fetch_json("DELETE", f"/sites/{station.id}")
+    link = {"linkType": "site", "linkId": station.id}
+
+    assert_error(await admin.post("/announcements", json=ANNOUNCEMENT | link), 422, "link_not_found")

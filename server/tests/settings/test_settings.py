@@ -43,3 +43,11 @@ async def test_time_zone_letter_case_is_ignored(admin):
 )
 async def test_invalid_setting_is_refused(admin, field_name, value):
     assert_invalid_field(await admin.patch("/settings", json={field_name: value}), field_name)
+
+
+async def test_time_zone_that_only_python_knows_is_refused(admin, monkeypatch):
+    monkeypatch.setattr(
+        "weirline.settings.schemas.get_time_zones_by_lower_case_name", lambda: {"asia/new": "Asia/New"}
+    )
+
+    assert_invalid_field(await admin.patch("/settings", json={"timeZone": "Asia/New"}), "timeZone")
