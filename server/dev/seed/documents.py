@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.document_files import draw_process_diagram, draw_pump_manual
 from dev.seed.users import SeededUsers
 from weirline.context import AppContext
+from weirline.documents.content import prepare_content
 from weirline.documents.schemas import DocumentFields
 from weirline.documents.service import create_document
 from weirline.sites.models import Site
@@ -48,9 +49,10 @@ async def seed_documents(
         ("有限空间作业安全规定", "regulations", None, BytesIO(CONFINED_SPACE_RULES.encode("gb18030"))),
         ("倒泵操作步骤", "manuals", site_ids["河东泵房"], BytesIO(PUMP_SWITCHING_STEPS.encode())),
     ]
-    for index, (title, category, site_id, content) in enumerate(documents):
+    for index, (title, category, site_id, source) in enumerate(documents):
         fields = DocumentFields(title=title, category=category, site_id=site_id)
         created_at = now - timedelta(days=2 + 6 * index)
+        content = await prepare_content(source)
         await create_document(
             session, context.config.upload_directory, users.admin, fields, content, created_at
         )

@@ -12,6 +12,7 @@ from dev.county.sites import SITES
 from dev.seed.event_pictures import Drawing, draw_gauge, draw_pump, draw_screen_channel, render_picture
 from dev.seed.users import SeededUsers
 from weirline.context import AppContext
+from weirline.photos.content import prepare_photo
 from weirline.photos.schemas import format_photo_url
 from weirline.photos.service import create_photo
 from weirline.site_events.models import EventType
@@ -95,7 +96,9 @@ async def seed_event(
     at = min(visit_day.replace(hour=VISIT_HOUR, minute=len(event.note) % 60), now)
     upload_directory = context.config.upload_directory
     photos = [
-        await create_photo(session, upload_directory, author, uuid4(), render_picture(drawing), at)
+        await create_photo(
+            session, upload_directory, author, uuid4(), await prepare_photo(render_picture(drawing)), at
+        )
         for drawing in event.drawings
     ]
     photo_urls = [format_photo_url(photo.id) for photo in photos]

@@ -1,18 +1,28 @@
 """Re-encodes uploaded images, so that only their pixels are stored."""
 
 import asyncio
+import struct
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, UnidentifiedImageError
 
 from weirline.errors import ApiError, ErrorType
 
 MAX_MEGAPIXELS = 50
 QUALITY = 90
 FORMATS = ("JPEG", "PNG", "WEBP")
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # A decoded image takes up to 200 MB, so the worker count bounds the memory in use.
 executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
@@ -42,6 +52,16 @@ class SanitizedImage:
     mime: str
 
 
+def apply_orientation(image: Image.Image) -> Image.Image:
+    """ImageOps.exif_transpose also rewrites the other EXIF tags, and raises if one is malformed."""
+    image.load()
+    try:
+        transpose = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except (IndexError, SyntaxError, ValueError, struct.error):
+        transpose = None
+    return image.copy() if transpose is None else image.transpose(transpose)
+
+
 def reencode_image(source: BinaryIO) -> SanitizedImage:
     source.seek(0)
     content = BytesIO()
@@ -51,7 +71,7 @@ def reencode_image(source: BinaryIO) -> SanitizedImage:
                 raise ApiError(TOO_MANY_PIXELS)
             # Phone cameras write JPEG files with several frames, which Pillow names MPO.
             image_format = "JPEG" if image.format == "MPO" else str(image.format)
-            upright = ImageOps.exif_transpose(image)
+            upright = apply_orientation(image)
             upright.info = {key: value for key, value in upright.info.items() if key == "transparency"}
             upright.save(content, image_format, quality=QUALITY)
     except UnidentifiedImageError as error:

@@ -1,19 +1,76 @@
-import math
+"""Decodes the encodings that Chinese editions of Notepad, Excel and WPS write."""
+
+import codecs
 import re
 
-from charset_normalizer import from_bytes
+from weirline.errors import ApiError, ErrorType
 
-# What Chinese editions of Notepad, Excel and WPS write, in order of precedence. Windows-1252 is
-# left out: nearly any bytes are valid in it, and it outscores GB18030 when a file has few Chinese words.
-ENCODINGS = ["utf_8", "utf_16", "gb18030"]
+SAMPLE_LENGTH = 10_000
 BINARY_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x19\x1c-\x1f]")
+NON_ASCII_RUN = re.compile(r"[^\x00-\x7f]+")
+# In Windows-1252 text, a run is one symbol or two accented letters, next to an ASCII letter.
+WESTERN_RUN = re.compile(
+    r"(?<=[A-Za-z])(?:[À-ÿ]{2}|[^\x00-\x7f])(?![^\x00-\x7f])"
+    r"|(?<![^\x00-\x7f])(?:[À-ÿ]{2}|[^\x00-\x7f])(?=[A-Za-z])"
+)
+# The byte sequences of each encoding's punctuation and frequently used characters.
+COMMON_CHARACTER_BY_ENCODING = {
+    "gb18030": re.compile(rb"[\xa1-\xa3\xb0-\xf7][\xa1-\xfe]"),
+    "cp950": re.compile(rb"[\xa1-\xc6]."),
+}
+
+UNSUPPORTED_ENCODING = ErrorType(
+    422,
+    "unsupported_encoding",
+    "file",
+    en="The text encoding of this file is not supported. Save it as UTF-8 and try again.",
+    zh="不支持该文件的文字编码，请另存为 UTF-8 后重试。",
+)
+
+
+def decode_if_valid(content: bytes, encoding: str) -> str | None:
+    try:
+        return content.decode(encoding)
+    except UnicodeDecodeError:
+        return None
+
+
+def count_common_characters(sample: bytes, encoding: str) -> int:
+    pattern = COMMON_CHARACTER_BY_ENCODING[encoding]
+    text = decode_if_valid(sample, encoding) or ""
+    return sum(bool(pattern.fullmatch(character.encode(encoding))) for character in text)
+
+
+def is_likely_big5(sample: bytes) -> bool:
+    return count_common_characters(sample, "cp950") > count_common_characters(sample, "gb18030")
+
+
+def is_likely_windows_1252(sample: bytes) -> bool:
+    text = decode_if_valid(sample, "cp1252") or ""
+    return len(WESTERN_RUN.findall(text)) > len(NON_ASCII_RUN.findall(text)) / 2
+
+
+def decode_gb18030(content: bytes) -> str | None:
+    """Return None also for Big5 and Windows-1252, whose bytes are often valid GB18030 with other text."""
+    text = decode_if_valid(content, "gb18030")
+    if text is None or (first_run := NON_ASCII_RUN.search(text)) is None:
+        return text
+    start = max(0, first_run.start() - 1)
+    sample = text[start : start + SAMPLE_LENGTH].encode("gb18030")
+    return None if is_likely_big5(sample) or is_likely_windows_1252(sample) else text
 
 
 def decode_text(content: bytes) -> str | None:
-    """Return the text without its byte order mark, or None if `content` is not text."""
-    # Tables and logs score as noise, so no score disqualifies an encoding.
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
-    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
-    if match is None or BINARY_CHARACTER.search(text := str(match)):
+    """Return the text without its byte order mark, or None if `content` is binary.
+
+    Raise a 422 for text that is not UTF-8, UTF-16 with a byte order mark, or GB18030.
+    """
+    if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
+        text = decode_if_valid(content, "utf-16")
+    elif (text := decode_if_valid(content, "utf-8")) is None:
+        text = decode_gb18030(content)
+    if BINARY_CHARACTER.search(content.decode("latin-1") if text is None else text):
         return None
-    return text
+    if text is None:
+        raise ApiError(UNSUPPORTED_ENCODING)
+    return text.removeprefix("\ufeff")

@@ -23,3 +23,15 @@ async def test_a_copy_has_no_readings_or_operators(admin, station):
 
 async def test_an_operator_cannot_copy_a_site(operator, station):
     assert_error(await operator.post(f"/sites/{station.id}/copies", json=FIELDS), 403, "forbidden")
+
+
+async def test_copied_records_are_audited(admin, station):
+    site = await admin.fetch_json("POST", f"/sites/{station.id}/copies", FIELDS)
+
+    entries = await admin.list_items("/audit-entries", siteId=site["id"])
+
+    assert [(entry["action"], entry["subjectType"]) for entry in entries] == [
+        ("created", "point"),
+        ("created", "device"),
+        ("created", "site"),
+    ]

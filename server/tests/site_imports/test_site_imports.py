@@ -190,12 +190,22 @@ async def test_a_name_that_two_sites_share_is_an_error(factory, admin, station):
         (b"", 422, "header_not_found"),
         (b"PK\x03\x04 truncated", 422, "unreadable_file"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(500), 422, "unreadable_file"),
+        ("Site name,Point code\nMühle,a".encode("cp1252"), 422, "unsupported_encoding"),
         (ENGLISH_HEADER, 422, "no_rows"),
         (CSV.replace("Low", "上限"), 422, "duplicate_column"),
         (CSV.replace("电流", '"电流'), 422, "malformed_csv"),
         ("Site name,Point code\n" + "a,b\n" * 20_001, 413, "too_many_rows"),
     ],
-    ids=["empty", "truncated", "xls", "header-only", "duplicate-column", "open-quote", "20001-rows"],
+    ids=[
+        "empty",
+        "truncated",
+        "xls",
+        "windows-1252",
+        "header-only",
+        "duplicate-column",
+        "open-quote",
+        "20001-rows",
+    ],
 )
 async def test_an_unusable_file_is_refused_with_its_cause(admin, content, status_code, code):
     assert_error(await post_file(admin, content), status_code, code)
@@ -218,3 +228,35 @@ async def test_one_chinese_name_in_an_english_file_is_decoded(admin, name, encod
     [site] = (await import_file(admin, content, dry_run=True))["sites"]
 
     assert site["name"] == name
+
+
+async def list_audit_entries(admin):
+    return [
+        (entry["action"], entry["subjectType"], entry["subjectName"], entry["actorName"])
+        for entry in await admin.list_items("/audit-entries")
+    ]
+
+
+async def test_imported_records_are_audited(admin):
+    await import_file(admin, CSV)
+
+    assert await list_audit_entries(admin) == [
+        ("created", "point", "液位", "Admin"),
+        ("created", "point", "电流", "Admin"),
+        ("created", "device", "提升泵", "Admin"),
+        ("created", "site", None, "Admin"),
+    ]
+
+
+async def test_imported_threshold_change_is_audited_with_both_values(admin, station):
+    await import_file(admin, "Site name,Point code,High\nRiverside,level,6")
+
+    [entry] = await admin.list_items("/audit-entries", limit=1)
+
+    assert entry["changes"] == [{"field": "high", "oldValue": 5, "newValue": 6, "isSecret": False}]
+
+
+async def test_dry_run_is_not_audited(admin):
+    await import_file(admin, CSV, dry_run=True)
+
+    assert await list_audit_entries(admin) == []

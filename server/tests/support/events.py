@@ -4,9 +4,9 @@ from uuid import uuid4
 from PIL import Image
 
 
-def encode_image(size=(640, 480), image_format="JPEG", **options):
+def encode_image(size=(640, 480), image_format="JPEG", mode="RGB", **options):
     content = BytesIO()
-    Image.new("RGB", size, "teal").save(content, image_format, **options)
+    Image.new(mode, size, "teal").save(content, image_format, **options)
     return content.getvalue()
 
 

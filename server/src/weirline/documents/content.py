@@ -1,11 +1,12 @@
 """Detects the type of an uploaded document from its content, and converts it for storage."""
 
 import asyncio
+from dataclasses import dataclass
 from io import SEEK_END, BytesIO
 from typing import BinaryIO
 
-from weirline.body_limit import FILE_LIMIT_MB_BY_PATH, MEGABYTE
-from weirline.errors import BODY_TOO_LARGE, ApiError, ErrorType
+from weirline.body_limit import MEGABYTE
+from weirline.errors import ApiError, ErrorType
 from weirline.images import UNSUPPORTED_IMAGE, sanitize_image
 from weirline.text_files import decode_text
 
@@ -30,6 +31,12 @@ INCOMPLETE_PDF = ErrorType(
 )
 
 
+@dataclass(frozen=True)
+class DocumentContent:
+    file: BinaryIO
+    mime: str
+
+
 def is_pdf(source: BinaryIO) -> bool:
     """Raise a 422 for a PDF that was cut off before its end marker."""
     source.seek(0)
@@ -50,20 +57,16 @@ def convert_to_utf8(source: BinaryIO) -> BinaryIO:
     return BytesIO(text.encode())
 
 
-async def prepare_content(source: BinaryIO) -> tuple[BinaryIO, str]:
-    """Return the content to store and its MIME type, or raise a 413 or 422."""
-    size_bytes = source.seek(0, SEEK_END)
-    limit_mb = FILE_LIMIT_MB_BY_PATH["/documents"]
-    if size_bytes == 0:
+async def prepare_content(source: BinaryIO) -> DocumentContent:
+    """Return the content to store, or raise a 422."""
+    if source.seek(0, SEEK_END) == 0:
         raise ApiError(EMPTY_FILE)
-    if size_bytes > limit_mb * MEGABYTE:
-        raise ApiError(BODY_TOO_LARGE, limit_mb=limit_mb)
     if await asyncio.to_thread(is_pdf, source):
-        return source, "application/pdf"
+        return DocumentContent(source, "application/pdf")
     try:
         image = await sanitize_image(source)
     except ApiError as error:
         if error.error_type is not UNSUPPORTED_IMAGE:
             raise
-        return await asyncio.to_thread(convert_to_utf8, source), "text/plain"
-    return image.content, image.mime
+        return DocumentContent(await asyncio.to_thread(convert_to_utf8, source), "text/plain")
+    return DocumentContent(image.content, image.mime)

@@ -1,16 +1,18 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query
+from fastapi import APIRouter, Depends, Form, Query
 from fastapi.responses import FileResponse
 
 from weirline.auth.dependencies import Admin, CurrentUser
 from weirline.dependencies import Context, Now, Session
 from weirline.documents import service
-from weirline.documents.schemas import DocumentResponse, DocumentUpdate, DocumentUpload
+from weirline.documents.content import DocumentContent, prepare_content
+from weirline.documents.schemas import DocumentFields, DocumentResponse, DocumentUpdate, DocumentUpload
+from weirline.downloads import build_file_response
 from weirline.pagination import Page, PageQuery
 from weirline.schemas import Name
-from weirline.uploads import AdminUploadRoute, build_file_response
+from weirline.uploads import AdminUploadRoute
 
 router = APIRouter(prefix="/documents", tags=["documents"], route_class=AdminUploadRoute)
 
@@ -27,17 +29,25 @@ async def list_documents(
     return await service.list_documents(session, user, page, site_id, category)
 
 
+async def prepare_upload(
+    body: Annotated[DocumentUpload, Form(media_type="multipart/form-data")],
+) -> tuple[DocumentFields, DocumentContent]:
+    return body, await prepare_content(body.file.file)
+
+
 @router.post("", status_code=201)
 async def create_document(
+    upload: Annotated[tuple[DocumentFields, DocumentContent], Depends(prepare_upload)],
     session: Session,
     context: Context,
     admin: Admin,
     now: Now,
-    body: Annotated[DocumentUpload, Form(media_type="multipart/form-data")],
 ) -> DocumentResponse:
     """Text is stored as UTF-8, and images without their metadata."""
-    upload_directory = context.config.upload_directory
-    document = await service.create_document(session, upload_directory, admin, body, body.file.file, now)
+    fields, content = upload
+    document = await service.create_document(
+        session, context.config.upload_directory, admin, fields, content, now
+    )
     return await service.build_document_response(session, document)
 
 

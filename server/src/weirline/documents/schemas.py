@@ -7,8 +7,8 @@ from pydantic import BeforeValidator, Field, computed_field
 
 from weirline.documents.content import EXTENSION_BY_MIME
 from weirline.documents.models import DocumentMime
+from weirline.downloads import create_safe_file_name
 from weirline.schemas import ApiModel, Name
-from weirline.uploads import create_safe_file_name
 
 
 class DocumentFields(ApiModel):

@@ -1,21 +1,21 @@
 from datetime import datetime
 from io import SEEK_END
 from pathlib import Path
-from typing import Any, BinaryIO
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from weirline.documents.content import prepare_content
+from weirline.documents.content import DocumentContent
 from weirline.documents.models import Document
 from weirline.documents.schemas import DocumentFields, DocumentResponse, DocumentUpdate
 from weirline.errors import ApiError, ErrorType
+from weirline.file_storage import delete_file_after_commit, store_file
 from weirline.pagination import Page, PageRequest, fetch_page
 from weirline.schemas import apply_patch
 from weirline.sites.access import get_site, select_visible_site_ids
 from weirline.sites.models import Site
-from weirline.uploads import delete_file_after_commit, store_file
 from weirline.users.models import User
 
 DOCUMENT_NOT_FOUND = ErrorType(
@@ -77,19 +77,18 @@ async def create_document(
     upload_directory: Path,
     admin: User,
     fields: DocumentFields,
-    source: BinaryIO,
+    content: DocumentContent,
     now: datetime,
 ) -> Document:
     if fields.site_id:
         await get_site(session, admin, fields.site_id)
-    content, mime = await prepare_content(source)
     document = Document(
         title=fields.title,
         category=fields.category,
         site_id=fields.site_id,
-        mime=mime,
-        size_bytes=content.seek(0, SEEK_END),
-        file_path=await store_file(session, upload_directory, "documents", content),
+        mime=content.mime,
+        size_bytes=content.file.seek(0, SEEK_END),
+        file_path=await store_file(session, upload_directory, "documents", content.file),
         uploaded_by=admin.id,
         created_at=now,
     )

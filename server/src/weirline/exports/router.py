@@ -6,6 +6,7 @@ from weirline.alarms.queries import build_filter_conditions, build_list_query
 from weirline.alarms.router import AlarmFilterQuery
 from weirline.auth.dependencies import CurrentUser, ReaderLanguage
 from weirline.dependencies import Context, Now, Session
+from weirline.downloads import build_attachment_headers
 from weirline.exports.csv_files import CsvResponse, generate_csv
 from weirline.exports.tables import define_alarm_table, define_reading_table
 from weirline.points.service import get_point
@@ -15,11 +16,6 @@ from weirline.trends.router import TrendRangeQuery
 from weirline.trends.service import get_range_period
 
 router = APIRouter(tags=["exports"])
-
-
-def build_attachment_headers(file_name: str) -> dict[str, str]:
-    """`file_name` must be ASCII and hold no user text."""
-    return {"Content-Disposition": f'attachment; filename="{file_name}"'}
 
 
 @router.get("/points/{point_id}/trend/export", response_class=CsvResponse)

@@ -1,18 +1,16 @@
+import asyncio
 from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
-from fastapi.concurrency import run_in_threadpool
 
 from weirline.auth.dependencies import CurrentUser, ReaderLanguage
 from weirline.dependencies import Now, Session
-from weirline.exports.router import build_attachment_headers
+from weirline.downloads import XLSX_MEDIA_TYPE, build_attachment_headers
 from weirline.monthly_reports import service
 from weirline.monthly_reports.schemas import MonthlyReportResponse
 from weirline.monthly_reports.workbook import render_workbook
 from weirline.pagination import PageQuery
-
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 router = APIRouter(tags=["monthly_reports"])
 
@@ -37,7 +35,7 @@ async def get_monthly_report(
     totals = await service.summarize_totals(session, scope)
     if output_format == "xlsx":
         sites = await service.fetch_all_site_reports(session, scope)
-        content = await run_in_threadpool(
+        content = await asyncio.to_thread(
             render_workbook, sites, totals, scope.period, scope.settings.zone_info, language
         )
         return Response(

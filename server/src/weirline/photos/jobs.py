@@ -4,9 +4,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.context import AppContext
+from weirline.file_storage import delete_file_after_commit
 from weirline.photos.models import Photo
 from weirline.scheduler import Job
-from weirline.uploads import delete_file_after_commit
 
 UNATTACHED_RETENTION = timedelta(days=7)
 MAX_BATCH_SIZE = 200

@@ -1,32 +1,35 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Depends, Form, UploadFile
 from fastapi.responses import FileResponse
 
 from weirline.auth.dependencies import CurrentUser
 from weirline.dependencies import Context, Now, Session
+from weirline.downloads import build_file_response
 from weirline.photos import service
+from weirline.photos.content import THUMBNAIL_MIME, PhotoContent, prepare_photo
 from weirline.photos.schemas import PhotoResponse, PhotoSize, format_photo_url
-from weirline.photos.thumbnails import THUMBNAIL_MIME
-from weirline.uploads import UploadRoute, build_file_response
+from weirline.uploads import UploadRoute
 
 router = APIRouter(prefix="/photos", tags=["photos"], route_class=UploadRoute)
 
 
+async def prepare_uploaded_photo(file: UploadFile) -> PhotoContent:
+    return await prepare_photo(file.file)
+
+
 @router.post("", status_code=201)
 async def upload_photo(
+    content: Annotated[PhotoContent, Depends(prepare_uploaded_photo)],
     context: Context,
     session: Session,
     user: CurrentUser,
     now: Now,
     photo_id: Annotated[UUID, Form(alias="id")],
-    file: UploadFile,
 ) -> PhotoResponse:
     """Takes a JPEG, PNG or WebP file of at most 5 MB. A repeated ID returns the same URL."""
-    photo = await service.create_photo(
-        session, context.config.upload_directory, user, photo_id, file.file, now
-    )
+    photo = await service.create_photo(session, context.config.upload_directory, user, photo_id, content, now)
     return PhotoResponse(url=format_photo_url(photo.id))
 
 

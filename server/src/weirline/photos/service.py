@@ -1,17 +1,15 @@
 from datetime import datetime
 from pathlib import Path
-from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.errors import NOT_FOUND, ApiError, ErrorType
-from weirline.images import sanitize_image
+from weirline.file_storage import delete_file_after_commit, store_file
+from weirline.photos.content import PhotoContent
 from weirline.photos.models import Photo
-from weirline.photos.thumbnails import create_thumbnail
 from weirline.site_events.queries import get_event
-from weirline.uploads import delete_file_after_commit, store_file
 from weirline.users.models import User
 
 COLLECTION = "photos"
@@ -26,20 +24,18 @@ async def create_photo(
     upload_directory: Path,
     uploader: User,
     photo_id: UUID,
-    source: BinaryIO,
+    content: PhotoContent,
     now: datetime,
 ) -> Photo:
     """Store the photo. A repeated `photo_id` keeps the first file and renews its retention."""
-    image = await sanitize_image(source)
-    thumbnail = await create_thumbnail(image.content)
-    file_path = await store_file(session, upload_directory, COLLECTION, image.content)
-    thumbnail_path = await store_file(session, upload_directory, COLLECTION, thumbnail)
+    file_path = await store_file(session, upload_directory, COLLECTION, content.image.content)
+    thumbnail_path = await store_file(session, upload_directory, COLLECTION, content.thumbnail)
     photo = await session.scalar(
         insert(Photo)
         .values(
             id=photo_id,
             uploader_id=uploader.id,
-            mime=image.mime,
+            mime=content.image.mime,
             file_path=file_path,
             thumbnail_path=thumbnail_path,
             uploaded_at=now,

@@ -2,14 +2,14 @@ import asyncio
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response, UploadFile
+from fastapi import APIRouter, Depends, Query, Response, UploadFile
 
 from weirline.auth.dependencies import Admin, ReaderLanguage
 from weirline.dependencies import Now, Session
-from weirline.exports.router import build_attachment_headers
-from weirline.monthly_reports.router import XLSX_MEDIA_TYPE
+from weirline.downloads import XLSX_MEDIA_TYPE, build_attachment_headers
 from weirline.site_imports import copying, service
 from weirline.site_imports.schemas import SiteCopy, SiteImportResponse
+from weirline.site_imports.table import Table, read_table
 from weirline.site_imports.template import build_template
 from weirline.sites.queries import build_site_detail
 from weirline.sites.schemas import SiteDetailResponse
@@ -18,16 +18,20 @@ from weirline.uploads import AdminUploadRoute
 router = APIRouter(tags=["site imports"], route_class=AdminUploadRoute)
 
 
+async def read_uploaded_table(file: UploadFile) -> Table:
+    return await asyncio.to_thread(read_table, await file.read())
+
+
 @router.post("/site-imports")
 async def import_sites(
+    table: Annotated[Table, Depends(read_uploaded_table)],
     session: Session,
     admin: Admin,
     language: ReaderLanguage,
-    file: UploadFile,
     is_dry_run: Annotated[bool, Query(alias="dryRun")] = False,
 ) -> SiteImportResponse:
     """A dry run lists the errors and writes nothing. Otherwise any error is a 422 and nothing is written."""
-    return await service.import_sites(session, await file.read(), language, is_dry_run=is_dry_run)
+    return await service.import_sites(session, table, language, is_dry_run=is_dry_run)
 
 
 @router.get("/site-imports/template", response_class=Response)

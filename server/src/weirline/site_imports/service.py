@@ -15,7 +15,7 @@ from weirline.site_imports.drafts import ErrorList, build_drafts, get_site_key
 from weirline.site_imports.plan import Record, RecordPlan, SitePlan, StoredRecords, build_plans
 from weirline.site_imports.schemas import SiteImportResponse
 from weirline.site_imports.summary import build_summary
-from weirline.site_imports.table import read_table
+from weirline.site_imports.table import Table
 from weirline.sites.models import Site
 
 IMPORT_LOCK_NAME = "site_import"
@@ -76,9 +76,8 @@ async def apply_plans(session: AsyncSession, plans: list[SitePlan]) -> None:
 
 
 async def import_sites(
-    session: AsyncSession, content: bytes, language: Language, *, is_dry_run: bool
+    session: AsyncSession, table: Table, language: Language, *, is_dry_run: bool
 ) -> SiteImportResponse:
-    table = await asyncio.to_thread(read_table, content)
     errors = ErrorList(table, language)
     drafts = await asyncio.to_thread(build_drafts, table, errors)
     stored = await load_stored_records(session, drafts, lock=not is_dry_run)
