@@ -35,6 +35,8 @@ async def archive_site(session: AsyncSession, admin: User, site_id: UUID, now: d
     site.gateway_key_hash = None
     await close_archived_alarms(session, Alarm.site_id == site.id, now)
     publish_change(session, "site", [site.id])
+    # Ends the long polls that hold the revoked key.
+    publish_change(session, "command", [site.id])
 
 
 async def rotate_gateway_key(session: AsyncSession, admin: User, site_id: UUID) -> str:
@@ -42,5 +44,5 @@ async def rotate_gateway_key(session: AsyncSession, admin: User, site_id: UUID) 
     key = generate_gateway_key()
     site.gateway_key_hash = hash_gateway_key(key)
     # Ends the long polls that hold the previous key.
-    publish_change(session, "site", [site.id])
+    publish_change(session, "command", [site.id])
     return key
