@@ -3,7 +3,7 @@ import { buildImportCsv, chooseFile } from '../support/files';
 import { defineScene } from './defineScene';
 
 // The browser's PDF viewer signals nothing when it has drawn a page.
-const PDF_RENDER_DURATION_MS = 4_000;
+const PDF_RENDER_DURATION_MS = 8_000;
 
 async function openFromMe(page, t, ...titles: string[]) {
   await getTab(page, t('common.tabs.me')).click();

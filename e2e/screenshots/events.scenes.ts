@@ -1,4 +1,4 @@
-import { getButton, setPhoneConnected } from '../support/app';
+import { getButton, getTab, setPhoneConnected } from '../support/app';
 import { pickPhoto } from '../support/events';
 import { defineScene } from './defineScene';
 
@@ -8,9 +8,10 @@ async function openEvents(page, t) {
 }
 
 async function fillForm(page, t) {
+  const photo = await getButton(page, t('events.photos.open', { number: 1 })).first().screenshot({ type: 'jpeg' });
   await getButton(page, t('events.add')).click();
   await page.getByLabel(t('events.form.note')).fill('更换 1 号泵机械密封，试运行 15 分钟无渗漏。');
-  await pickPhoto(page, t('events.photos.sources.library'));
+  await pickPhoto(page, t('events.photos.sources.library'), photo);
   await getButton(page, t('events.photos.remove', { number: 1 })).waitFor();
 }
 
@@ -70,6 +71,13 @@ defineScene('event-delete', {
 });
 
 defineScene('uploads', { open: openUploads });
+
+defineScene('uploads-none', {
+  async open(page, t) {
+    await getTab(page, t('common.tabs.me')).click();
+    await getButton(page, new RegExp(t('me.uploads'))).click();
+  },
+});
 
 defineScene('uploads-discard', {
   async open(page, t) {

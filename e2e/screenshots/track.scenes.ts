@@ -1,6 +1,6 @@
 import { getSimulatedPosition } from '../../dev/fakes/location/simulatedRoute';
 import { getButton, getTab, getVisibleText, setPhoneConnected } from '../support/app';
-import { setPermissionOutcome } from '../support/tracks';
+import { setPermissionOutcome, travelAlong } from '../support/tracks';
 import { defineScene } from './defineScene';
 
 const openTrack = (page, t) => getTab(page, t('common.tabs.track')).click();
@@ -18,10 +18,12 @@ async function startTrack(page, t) {
 }
 
 async function recordRoute(page, t) {
+  // The app reads the clock when it starts.
+  await page.clock.install();
+  await page.reload();
   await startTrack(page, t);
   await getVisibleText(page, t('track.location.searching')).waitFor();
-  const fixes = Array.from({ length: 31 }, (_, index) => ({ ...getSimulatedPosition(index * 70), accuracyM: 8 }));
-  await page.evaluate(values => values.forEach(window.fakeControls.location.emitFix), fixes);
+  await travelAlong(page, Array.from({ length: 25 }, (_, index) => getSimulatedPosition(index * 88)));
 }
 
 async function openHistory(page, t) {

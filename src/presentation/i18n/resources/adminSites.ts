@@ -3,7 +3,7 @@ import { defineResource } from '../defineResource';
 /** The part of the `admin` resource about sites, devices and points. */
 export const adminSites = defineResource({
   en: {
-    codeHint: 'The gateway reports under this code. It is unique at the site.',
+    codeHint: 'The gateway reports under it. Unique at this site.',
     codeChangeHint: 'If you change the code, change it in the gateway too, or its data is rejected.',
     coverage: {
       noOperator: {
@@ -28,7 +28,7 @@ export const adminSites = defineResource({
       emptyTitle: 'No sites yet',
       emptyDescription: 'Create the first site, then add its devices and points.',
       location: 'Location',
-      locationHint: 'Or type GPS (WGS-84) coordinates. Those from Amap or Baidu are offset.',
+      coordinateHint: 'GPS (WGS-84) coordinates. Those from Amap or Baidu are offset.',
       inspectionIntervalHint: 'Operators are reminded when an inspection is due.',
       inspectedEvery_one: 'Inspected every day',
       inspectedEvery_other: 'Inspected every {{count}} days',
@@ -111,7 +111,7 @@ export const adminSites = defineResource({
       emptyTitle: '暂无站点',
       emptyDescription: '先新建站点，再添加设备和测点。',
       location: '位置',
-      locationHint: '也可输入 GPS（WGS-84）坐标。高德、百度地图的坐标有偏移。',
+      coordinateHint: '请填 GPS（WGS-84）坐标，高德、百度坐标有偏移。',
       inspectionIntervalHint: '巡检到期时会提醒运维员。',
       inspectedEvery_other: '每 {{count}} 天巡检一次',
       operators: '运维员',

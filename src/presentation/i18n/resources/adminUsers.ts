@@ -56,7 +56,7 @@ export const adminUsers = defineResource({
   },
   zh: {
     assignment: {
-      hint: '新分配的站点会通过消息通知运维员；取消分配后立即无法访问。',
+      hint: '分配后运维员会收到消息，取消后立即无法访问。',
       selected: '已选 {{count}} 项',
       added: '新增 {{count}} 项',
       removed: '移除 {{count}} 项',
@@ -71,12 +71,12 @@ export const adminUsers = defineResource({
       language: '语言',
       languageHint: '该用户收到的邮件使用此语言。',
       emailHint: '用于接收登录验证码和报警邮件。管理员必填。',
-      phoneHint: '没有邮箱时可用手机号登录，验证码由客服电话告知。',
+      phoneHint: '没有邮箱时用于登录，验证码由技术支持电话告知。',
       roleHints: {
         operator: '只能查看和操作分配给自己的站点。',
         admin: '可查看全部站点，并管理站点、用户和设置。',
       },
-      selfDemotion: '这是您自己的账号，保存后您将无法再进入管理页面。',
+      selfDemotion: '这是您自己的账号，保存后您将无法再进入“平台管理”。',
       ownAccount: '这是您自己的账号。',
       deactivated: '已停用',
       noEmail: '该用户未填写邮箱，收不到报警邮件。',

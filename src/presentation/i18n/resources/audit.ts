@@ -36,7 +36,7 @@ export const audit = defineResource({
       gateway_key: {
         label: 'Gateway keys',
         created: 'Gateway key created',
-        updated: 'Gateway key rotated',
+        updated: 'Gateway key replaced',
         deleted: 'Gateway key revoked',
       },
       hj212_binding: {
@@ -64,7 +64,7 @@ export const audit = defineResource({
     subjectFilter: '变更类别',
     allSubjects: '全部变更',
     emptyTitle: '暂无变更记录',
-    emptyDescription: '站点、设备、限值、用户和设置的变更会显示在这里。',
+    emptyDescription: '这里记录站点、设备、用户和设置的变更。',
     attribution: '操作人：{{name}} · {{time}}',
     notSet: '未设置',
     yes: '是',
@@ -88,7 +88,7 @@ export const audit = defineResource({
         updated: '修改 HJ 212 数采仪',
         deleted: '解绑 HJ 212 数采仪',
       },
-      lockout: { label: '挂牌锁定', created: '挂牌锁定设备', updated: '修改挂牌', deleted: '解除挂牌' },
+      lockout: { label: '挂牌锁定', created: '挂牌锁定', updated: '修改锁定', deleted: '解除锁定' },
       settings: {
         label: '系统设置',
         created: '创建系统设置',

@@ -13,11 +13,6 @@ export const documents = defineResource({
       admin: 'Upload manuals, process drawings and regulations for your operators to read on site.',
       operator: 'Manuals, process drawings and regulations appear here when an admin uploads them.',
     },
-    noMatch: {
-      title: 'No matching documents',
-      description: 'Try other words or another category.',
-      clear: 'Clear filters',
-    },
     file: {
       choose: 'Choose a file',
       replace: 'Change',
@@ -71,7 +66,6 @@ export const documents = defineResource({
       admin: '上传操作手册、工艺图纸和规章制度，供运维员在现场查阅。',
       operator: '管理员上传的操作手册、工艺图纸和规章制度会显示在这里。',
     },
-    noMatch: { title: '没有匹配的资料', description: '请更换关键词或分类。', clear: '清除筛选' },
     file: {
       choose: '选择文件',
       replace: '更换',
@@ -89,7 +83,7 @@ export const documents = defineResource({
     upload: {
       title: '上传资料',
       submit: '上传',
-      hint: '支持 PDF、JPEG、PNG、WebP 或纯文本，不超过 {{limitMb}} MB。',
+      hint: 'PDF、JPEG、PNG、WebP 或文本，最大 {{limitMb}} MB。',
       uploading: '正在上传',
     },
     edit: {

@@ -40,8 +40,8 @@ export const events = defineResource({
     types: { inspection: '巡检', repair: '维修', cleaning: '清洗', other: '其他' },
     add: '添加事件',
     edited: '已修改',
-    emptyTitle: '还没有事件',
-    emptyDescription: '在这里记录巡检、维修和清洗，没有网络也能记录。',
+    emptyTitle: '暂无事件',
+    emptyDescription: '记录巡检、维修和清洗，没有网络也能用。',
     form: {
       editTitle: '编辑事件',
       type: '事件类型',

@@ -38,7 +38,7 @@ export const gateway = defineResource({
       },
       created: 'New key',
       shownOnce: 'This key is shown only now. Anyone who has it can report for this site.',
-      share: 'Share key and setup',
+      share: 'Share key',
       saved: 'I have saved it',
     },
     http: {
@@ -121,7 +121,7 @@ export const gateway = defineResource({
       },
       created: '新密钥',
       shownOnce: '密钥仅在此时显示。任何持有密钥的人都能以本站点的名义上报。',
-      share: '分享密钥和接入说明',
+      share: '分享密钥',
       saved: '我已保存',
     },
     http: {
@@ -155,14 +155,14 @@ export const gateway = defineResource({
       unbind: {
         open: '解除绑定',
         question: '解除绑定？',
-        consequence: '此后不再接收该数采仪的数据，已保存的数据会保留。',
+        consequence: '将不再接收其数据，已有数据会保留。',
         confirm: '解除',
       },
     },
     rejections: {
       title: '最近被拒收的数据',
       none: '7 天内没有拒收记录',
-      noneHint: '编码或时钟有误时，原因和处理方法会显示在这里。',
+      noneHint: '编码或时钟有误时会在此提示。',
       occurrences_other: '{{count}} 次，最近一次：{{age}}',
     },
     reasons: gatewayRejections.zh,

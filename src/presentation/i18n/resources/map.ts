@@ -10,7 +10,7 @@ export const map = defineResource({
     clusterWithAlarms: '{{count}} sites, {{alarmCount}} in alarm',
     picker: {
       label: 'Location map',
-      hint: 'Tap the map to set the location.',
+      hint: 'Tap the map, or type the coordinates below.',
       pin: 'Chosen location',
       useCurrentPosition: 'Use current position',
       openSettings: 'Open settings',
@@ -31,7 +31,7 @@ export const map = defineResource({
     clusterWithAlarms: '{{count}} 个站点，{{alarmCount}} 个报警',
     picker: {
       label: '位置地图',
-      hint: '点击地图设置位置。',
+      hint: '点击地图选点，或在下方输入经纬度。',
       pin: '已选位置',
       useCurrentPosition: '使用当前位置',
       openSettings: '打开设置',

@@ -57,7 +57,7 @@ export const siteImport = defineResource({
       fileName: '站点导入模板.xlsx',
     },
     file: '导入文件',
-    fileHint: '支持 XLSX 或 CSV，不超过 {{limitMb}} MB、20000 行。保存前可先预览。',
+    fileHint: 'XLSX 或 CSV，最多 {{limitMb}} MB、20000 行，先预览再保存。',
     submit: '导入',
     ready: '未发现错误，点击“导入”后才会保存。',
     upToDate: '文件中的内容均已存在，无需导入。',

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../../dev/inMemoryServer/InMemoryServer';
 import { buildDevice, buildPoint, buildSite, buildUser } from '../../../../dev/inMemoryServer/records';
 import { Refusal } from '../../../../dev/inMemoryServer/refusals';
+import { addTrackRoutes, buildTrack } from '../../../../dev/inMemoryServer/routes/tracks';
 import { openTab, pressButton, renderApp, user } from '../../../../dev/testing/renderApp';
 
 const admin = buildUser({ name: 'Chen Jing', role: 'admin', email: 'admin@example.com' });
@@ -128,4 +129,24 @@ test('Save is disabled with its reason while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   expect(screen.getByText('This needs a connection to the server.')).toBeOnTheScreen();
+});
+
+test("an admin replays another user's track and cannot stop it", async () => {
+  const { server } = await openAdmin('Users');
+  const points = [
+    { lat: 30, lng: 119, accuracyM: 8, at: '2027-01-09T08:00:00Z' },
+    { lat: 30.09, lng: 119, accuracyM: 8, at: '2027-01-09T09:00:00Z' },
+  ];
+  server.handle('get', '/users/{user_id}', () => emailOperator);
+  addTrackRoutes(server, [
+    buildTrack({ userId: emailOperator.id, status: 'recording', endAt: null, distanceM: 10_008, points }),
+  ]);
+
+  await pressButton(/Li Wei/);
+  await pressButton(/Inspection rounds/);
+  await pressButton(/10 km/);
+
+  expect(await screen.findByLabelText('Distance 10 km')).toBeOnTheScreen();
+  expect(screen.getByText(/^Li Wei · /)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Stop' })).not.toBeOnTheScreen();
 });

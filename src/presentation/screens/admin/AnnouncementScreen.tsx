@@ -57,8 +57,19 @@ export function AnnouncementScreen({ navigation }: ScreenProps<'Announcement'>):
       onSaved={result => setRecipientCount(result.recipientCount)}
     >
       <Notice tone="primary" icon="campaign" message={t('admin.announcement.audience')} />
-      <FormTextField control={form.control} name="title" label={t('admin.announcement.heading')} />
-      <FormTextField control={form.control} name="body" label={t('admin.announcement.body')} multiline />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('admin.announcement.heading')}
+        placeholder={t('admin.announcement.headingPlaceholder')}
+      />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label={t('admin.announcement.body')}
+        placeholder={t('admin.announcement.bodyPlaceholder')}
+        multiline
+      />
       {documents.length > 0 && (
         <SelectField
           label={t('admin.announcement.link')}

@@ -19,6 +19,7 @@ import { SearchField } from '../../components/SearchField';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { ScreenProps } from '../../navigation/types';
+import { NoMatchState } from '../admin/shared/NoMatchState';
 import { describeCategory, listCategoryChoices } from './appearance';
 import { CategoryChips } from './CategoryChips';
 import { DocumentCard } from './DocumentCard';
@@ -95,12 +96,7 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
         }
         emptyState={
           documents.length > 0 ? (
-            <EmptyState
-              icon="search-off"
-              title={t('documents.noMatch.title')}
-              description={t('documents.noMatch.description')}
-              action={{ label: t('documents.noMatch.clear'), onPress: () => setFilter(NO_FILTER) }}
-            />
+            <NoMatchState onClear={() => setFilter(NO_FILTER)} />
           ) : (
             <EmptyState
               icon="folder-open"

@@ -7,10 +7,9 @@ import { useServices } from '../../../data/ServicesContext';
 import { formatFileSize } from '../../../domain/fileSize';
 import { FormScreen } from '../../components/FormScreen';
 import { ListRow, RowGroup } from '../../components/ListRow';
-import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { formatDay } from '../../i18n/timeFormat';
-import { type ScreenProps, useStackNavigation } from '../../navigation/types';
-import { ConfirmedAction } from '../admin/shared/ConfirmedAction';
+import type { ScreenProps } from '../../navigation/types';
+import { FormDeleteAction } from '../admin/shared/FormDeleteAction';
 import { useRecordForm } from '../admin/shared/useRecordForm';
 import { getFileTypeLabel, MIME_ICONS } from './appearance';
 import { ALL_SITES, createDocumentSchema, DocumentFields } from './DocumentFields';
@@ -26,22 +25,14 @@ export function EditDocumentScreen({ route }: ScreenProps<'EditDocument'>): Reac
 
 function EditDocumentForm({ document }: { document: Document }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const now = useServices().serverClock.getTime();
   const updateDocument = useUpdateDocument(document.id);
   const deleteDocument = useDeleteDocument(document.id);
-  const { scheduleExit } = useExitAfterSave();
   const form = useRecordForm(createDocumentSchema(t), {
     title: document.title,
     category: document.category,
     siteId: document.siteId ?? ALL_SITES,
   });
-
-  function exitAfterDeletion(): void {
-    form.reset(undefined, { keepDirtyValues: false });
-    // Also closes the viewer below this screen.
-    scheduleExit(() => navigation.pop(2));
-  }
 
   return (
     <FormProvider {...form}>
@@ -61,13 +52,14 @@ function EditDocumentForm({ document }: { document: Document }): ReactNode {
           />
         </RowGroup>
         <DocumentFields document={document} />
-        <ConfirmedAction
+        <FormDeleteAction
           label={t('documents.edit.delete')}
-          question={t('admin.deleteQuestion', { name: document.title })}
+          recordName={document.title}
           consequences={[t('documents.edit.deleteConsequence'), t('documents.edit.copiesConsequence')]}
-          confirmLabel={t('common.delete')}
-          perform={() => deleteDocument.mutateAsync()}
-          onDone={exitAfterDeletion}
+          runAction={() => deleteDocument.mutateAsync()}
+          form={form}
+          // The viewer is below this screen.
+          screenCount={2}
         />
       </FormScreen>
     </FormProvider>

@@ -2,13 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MailDelivery } from '../../../data/queries/escalation';
-import { Card } from '../../components/Card';
-import { CardHeading } from '../../components/CardHeading';
-import { Column } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { TitledCard } from '../../components/TitledCard';
 import { formatTime } from '../../i18n/timeFormat';
-import { spacing } from '../../theme/tokens';
 
 const APPEARANCE_BY_STATUS = {
   sent: { icon: 'mark-email-read', tone: 'success' },
@@ -26,31 +23,28 @@ export function MailDeliveryCard({ delivery, now }: { delivery: MailDelivery; no
     delivery.attemptCount > 1 && t('escalation.attemptCount', { count: delivery.attemptCount }),
   ];
   return (
-    <Card>
-      <Column gap={spacing.sm}>
-        <CardHeading
-          icon={icon}
-          tone={tone}
-          title={delivery.userName}
-          subtitle={delivery.recipient}
-          trailing={<Pill tone={tone} label={t(`escalation.statuses.${delivery.status}`)} />}
-        />
-        <Text size="small" color="text2">
-          {facts.filter(Boolean).join(' · ')}
+    <TitledCard
+      icon={icon}
+      tone={tone}
+      title={delivery.userName}
+      subtitle={delivery.recipient}
+      trailing={<Pill tone={tone} label={t(`escalation.statuses.${delivery.status}`)} />}
+    >
+      <Text size="small" color="text2">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      {delivery.error !== null && (
+        <Text selectable size="small" color={delivery.status === 'sent' ? 'text3' : tone}>
+          {t(delivery.status === 'sent' ? 'escalation.earlierError' : 'escalation.error', {
+            error: delivery.error,
+          })}
         </Text>
-        {delivery.error !== null && (
-          <Text selectable size="small" color={delivery.status === 'sent' ? 'text3' : tone}>
-            {t(delivery.status === 'sent' ? 'escalation.earlierError' : 'escalation.error', {
-              error: delivery.error,
-            })}
-          </Text>
-        )}
-        {isAlarmMail && delivery.status === 'failed' && (
-          <Text size="small" color="text3">
-            {t('escalation.noLongerNeeded')}
-          </Text>
-        )}
-      </Column>
-    </Card>
+      )}
+      {isAlarmMail && delivery.status === 'failed' && (
+        <Text size="small" color="text3">
+          {t('escalation.noLongerNeeded')}
+        </Text>
+      )}
+    </TitledCard>
   );
 }

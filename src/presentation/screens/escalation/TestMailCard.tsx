@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useSendTestMail } from '../../../data/queries/escalation';
 import { useSettings } from '../../../data/queries/settings';
-import { Card } from '../../components/Card';
-import { CardHeading } from '../../components/CardHeading';
-import { Column } from '../../components/Layout';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
-import { COMPACT_SPACING } from '../../theme/tokens';
+import { TitledCard } from '../../components/TitledCard';
 
 export function TestMailCard(): ReactNode {
   const { t } = useTranslation();
@@ -17,34 +14,31 @@ export function TestMailCard(): ReactNode {
   const sendTestMail = useSendTestMail();
   const result = sendTestMail.data;
   return (
-    <Card>
-      <Column gap={COMPACT_SPACING}>
-        <CardHeading
-          icon="forward-to-inbox"
-          tone="primary"
-          title={t('escalation.rules.title')}
-          subtitle={t('escalation.rules.critical')}
-        />
-        {settings && (
-          <Text size="small" color="text2">
-            {t('escalation.rules.unacknowledged', { minutes: settings.escalateAfterMin })}
-          </Text>
-        )}
-        <ErrorNotice error={sendTestMail.error} />
-        {result?.status === 'sent' && (
-          <Notice tone="success" message={t('escalation.test.sent', { recipient: result.recipient })} />
-        )}
-        {result?.status === 'failed' && (
-          <Notice tone="danger" message={t('escalation.test.failed', { error: result.error })} />
-        )}
-        <SubmitButton
-          size="regular"
-          icon="send"
-          label={t('escalation.test.send')}
-          isLoading={sendTestMail.isPending}
-          onPress={() => sendTestMail.mutate()}
-        />
-      </Column>
-    </Card>
+    <TitledCard
+      icon="forward-to-inbox"
+      tone="primary"
+      title={t('escalation.rules.title')}
+      subtitle={t('escalation.rules.critical')}
+    >
+      {settings && (
+        <Text size="small" color="text2">
+          {t('escalation.rules.unacknowledged', { minutes: settings.escalateAfterMin })}
+        </Text>
+      )}
+      <ErrorNotice error={sendTestMail.error} />
+      {result?.status === 'sent' && (
+        <Notice tone="success" message={t('escalation.test.sent', { recipient: result.recipient })} />
+      )}
+      {result?.status === 'failed' && (
+        <Notice tone="danger" message={t('escalation.test.failed', { error: result.error })} />
+      )}
+      <SubmitButton
+        size="regular"
+        icon="send"
+        label={t('escalation.test.send')}
+        isLoading={sendTestMail.isPending}
+        onPress={() => sendTestMail.mutate()}
+      />
+    </TitledCard>
   );
 }

@@ -1,24 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { ActivityIndicator, Linking, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { type EventPhoto, MAX_PHOTO_COUNT, MAX_PHOTO_SIZE_MB } from '../../../data/events/eventPhotos';
 import { useServices } from '../../../data/ServicesContext';
 import { PhotoPickerError, type PhotoSource } from '../../../domain/adapters/files';
+import { MEGABYTE } from '../../../domain/fileSize';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { createThemedStyles } from '../../theme/ThemeContext';
+import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { PhotoRow } from './PhotoRow';
 import { THUMBNAIL_SIZE } from './PhotoThumbnail';
 
-const MAX_PHOTO_SIZE_BYTES = MAX_PHOTO_SIZE_MB * 1024 * 1024;
+const MAX_PHOTO_SIZE_BYTES = MAX_PHOTO_SIZE_MB * MEGABYTE;
 const SOURCES = [
   { source: 'camera', icon: 'photo-camera' },
   { source: 'library', icon: 'photo-library' },
@@ -42,23 +44,23 @@ interface PhotoFieldProps {
 
 export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
+  const theme = useTheme();
   const styles = useStyles();
   const { filePicker } = useServices().adapters;
   const [failure, setFailure] = useState<PickFailure | null>(null);
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    setFailure(null);
-    try {
-      const files = await filePicker.pickPhotos(source, MAX_PHOTO_COUNT - photos.length);
+  const picking = useMutation({
+    mutationFn: (source: PhotoSource) => filePicker.pickPhotos(source, MAX_PHOTO_COUNT - photos.length),
+    onMutate: () => setFailure(null),
+    onSuccess(files) {
       const acceptedFiles = files.filter(file => file.sizeBytes <= MAX_PHOTO_SIZE_BYTES);
       if (acceptedFiles.length < files.length) {
         setFailure({ message: t('events.photos.tooLarge', { size: MAX_PHOTO_SIZE_MB }) });
       }
       onChange([...photos, ...acceptedFiles.map(({ path }) => ({ id: createUuid(), path }))]);
-    } catch (error) {
-      setFailure(describePickError(t, error));
-    }
-  }
+    },
+    onError: error => setFailure(describePickError(t, error)),
+  });
 
   const renderRemoveButton = (photo: EventPhoto, index: number): ReactNode => (
     <Touchable
@@ -80,10 +82,15 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactNode {
             <Touchable
               key={source}
               aria-label={t(`events.photos.sources.${source}`)}
-              onPress={() => addPhotos(source)}
+              disabled={picking.isPending}
+              onPress={() => picking.mutate(source)}
               style={styles.addTile}
             >
-              <Icon name={icon} color="primary" />
+              {picking.isPending && picking.variables === source ? (
+                <ActivityIndicator color={theme.tones.primary.text} />
+              ) : (
+                <Icon name={icon} color="primary" />
+              )}
               <Text size="caption" weight="500" color="primary">
                 {t(`events.photos.sources.${source}`)}
               </Text>

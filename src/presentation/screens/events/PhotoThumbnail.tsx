@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { NetworkError } from '../../../data/api/errors';
 import type { EventPhoto } from '../../../data/events/eventPhotos';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -24,6 +25,7 @@ export function PhotoThumbnail({ photo, index, onPress, style }: PhotoThumbnailP
   const { uri, error } = usePhotoFile(photo, 'thumbnail');
   const [undecodableUri, setUndecodableUri] = useState<string>();
   const isBroken = Boolean(error) || (uri !== undefined && uri === undecodableUri);
+  const errorIcon = error instanceof NetworkError ? 'cloud-off' : 'broken-image';
   return (
     <Touchable
       aria-label={t('events.photos.open', { number: index + 1 })}
@@ -33,7 +35,7 @@ export function PhotoThumbnail({ photo, index, onPress, style }: PhotoThumbnailP
       {uri && !isBroken ? (
         <Image source={{ uri }} onError={() => setUndecodableUri(uri)} style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon name={isBroken ? 'broken-image' : 'image'} color="text3" />
+        <Icon name={isBroken ? errorIcon : 'image'} color="text3" />
       )}
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -11,18 +11,21 @@ interface CodeBlockProps {
   text: string;
 }
 
-/** Selectable monospaced text under a label. */
+/** Selectable monospaced text under a label. One line wraps. Several lines scroll sideways, which keeps their indentation. */
 export function CodeBlock({ label, text }: CodeBlockProps): ReactNode {
   const styles = useStyles();
+  const code = (
+    <Text selectable size="small" style={styles.code}>
+      {text}
+    </Text>
+  );
   return (
     <Column gap={spacing.xs}>
       <Text size="small" weight="500" color="text2">
         {label}
       </Text>
       <Column style={styles.block}>
-        <Text selectable size="small" style={styles.code}>
-          {text}
-        </Text>
+        {text.includes('\n') ? <ScrollView horizontal>{code}</ScrollView> : code}
       </Column>
     </Column>
   );

@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { SiteDetail } from '../../../data/api/types';
 import { useRotateGatewayKey } from '../../../data/queries/gateway';
 import { useIsOnline } from '../../../data/ServicesContext';
-import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { ConfirmSheet, Sheet } from '../../components/Sheet';
-import { spacing } from '../../theme/tokens';
+import { ConfirmSheet } from '../../components/Sheet';
 import { CodeBlock } from './CodeBlock';
-import { ShareSetupButton } from './ShareSetupButton';
+import { useShareSetup } from './useShareSetup';
 
 interface GatewayKeySheetProps {
   site: SiteDetail;
@@ -23,24 +20,27 @@ export function GatewayKeySheet({ site, hasKey, onClose }: GatewayKeySheetProps)
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const rotateKey = useRotateGatewayKey(site.id);
+  const { hasFailed, shareSetup } = useShareSetup(site);
 
+  // Both steps return a ConfirmSheet, so the modal stays mounted: iOS cannot present one while it dismisses another.
   if (rotateKey.data) {
+    const { key } = rotateKey.data;
     return (
-      <Sheet
+      <ConfirmSheet
         icon="vpn-key"
         tone="success"
         title={t('gateway.key.created')}
         description={site.name}
+        confirmLabel={t('gateway.key.share')}
+        cancelLabel={t('gateway.key.saved')}
         isDismissible={false}
+        onConfirm={() => shareSetup(key)}
         onClose={onClose}
       >
-        <CodeBlock label={t('gateway.key.title')} text={rotateKey.data.key} />
+        <CodeBlock label={t('gateway.key.title')} text={key} />
         <Notice tone="warning" message={t('gateway.key.shownOnce')} />
-        <Column gap={spacing.sm}>
-          <ShareSetupButton site={site} gatewayKey={rotateKey.data.key} />
-          <Button size="large" label={t('gateway.key.saved')} onPress={onClose} />
-        </Column>
-      </Sheet>
+        {hasFailed && <Notice tone="danger" message={t('gateway.http.shareFailed')} />}
+      </ConfirmSheet>
     );
   }
   const action = hasKey ? 'rotate' : 'create';

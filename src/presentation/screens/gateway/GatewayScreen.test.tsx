@@ -55,7 +55,7 @@ test('the shared setup has the new key, the URL and the codes', async () => {
   await openGateway();
   await createKey();
 
-  await pressButton('Share key and setup');
+  await pressButton('Share key');
 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GatewayStatus } from '../../../data/queries/gateway';
-import { Card } from '../../components/Card';
-import { CardHeading } from '../../components/CardHeading';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { StatTile } from '../../components/StatTile';
+import { TitledCard } from '../../components/TitledCard';
 import { useNow } from '../../hooks/useNow';
 import { formatAge, formatDuration } from '../../i18n/timeFormat';
 
@@ -51,13 +50,11 @@ export function GatewaySummary({ status }: { status: GatewayStatus }): ReactNode
   const hasWrongClock = isClockWrong(status.clockOffsetS);
   return (
     <>
-      <Card>
-        <CardHeading
-          {...APPEARANCE_BY_STATE[state]}
-          title={t(`gateway.states.${state}.title`)}
-          subtitle={t(`gateway.states.${state}.hint`)}
-        />
-      </Card>
+      <TitledCard
+        {...APPEARANCE_BY_STATE[state]}
+        title={t(`gateway.states.${state}.title`)}
+        subtitle={t(`gateway.states.${state}.hint`)}
+      />
       <Row>
         <StatTile
           label={t('gateway.lastReport')}

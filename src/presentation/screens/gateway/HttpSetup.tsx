@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { SiteDetail } from '../../../data/api/types';
 import { useSession } from '../../../data/ServicesContext';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CardHeading } from '../../components/CardHeading';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
+import { TitledCard } from '../../components/TitledCard';
 import { COMPACT_SPACING } from '../../theme/tokens';
 import { CodeBlock } from './CodeBlock';
 import { buildExampleRequest, getReportUrl, KEY_PLACEHOLDER } from './exampleRequest';
-import { ShareSetupButton } from './ShareSetupButton';
+import { useShareSetup } from './useShareSetup';
 
 interface HttpSetupProps {
   site: SiteDetail;
@@ -23,24 +24,22 @@ interface HttpSetupProps {
 export function HttpSetup({ site, hasKey, onRequestKey }: HttpSetupProps): ReactNode {
   const { t } = useTranslation();
   const serverUrl = useSession(state => state.serverUrl);
+  const { hasFailed, shareSetup } = useShareSetup(site);
   return (
     <>
-      <Card>
-        <Column gap={COMPACT_SPACING}>
-          <CardHeading
-            icon="vpn-key"
-            tone={hasKey ? 'primary' : 'neutral'}
-            title={t('gateway.key.title')}
-            subtitle={t(hasKey ? 'gateway.key.isSet' : 'gateway.key.isMissing')}
-          />
-          <SubmitButton
-            size="regular"
-            variant={hasKey ? 'tinted' : 'solid'}
-            label={t(hasKey ? 'gateway.key.rotate.open' : 'gateway.key.create.open')}
-            onPress={onRequestKey}
-          />
-        </Column>
-      </Card>
+      <TitledCard
+        icon="vpn-key"
+        tone={hasKey ? 'primary' : 'neutral'}
+        title={t('gateway.key.title')}
+        subtitle={t(hasKey ? 'gateway.key.isSet' : 'gateway.key.isMissing')}
+      >
+        <SubmitButton
+          size="regular"
+          variant={hasKey ? 'tinted' : 'solid'}
+          label={t(hasKey ? 'gateway.key.rotate.open' : 'gateway.key.create.open')}
+          onPress={onRequestKey}
+        />
+      </TitledCard>
       <Card>
         <Column gap={COMPACT_SPACING}>
           <CodeBlock label={t('gateway.http.url')} text={getReportUrl(serverUrl)} />
@@ -55,7 +54,13 @@ export function HttpSetup({ site, hasKey, onRequestKey }: HttpSetupProps): React
               {t('gateway.http.exampleHint')}
             </Text>
           )}
-          <ShareSetupButton site={site} />
+          {hasFailed && <Notice tone="danger" message={t('gateway.http.shareFailed')} />}
+          <Button
+            icon="share"
+            variant="tinted"
+            label={t('gateway.http.share')}
+            onPress={() => shareSetup(KEY_PLACEHOLDER)}
+          />
         </Column>
       </Card>
     </>

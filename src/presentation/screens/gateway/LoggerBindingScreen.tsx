@@ -7,13 +7,10 @@ import { z } from 'zod';
 
 import { useBindLogger } from '../../../data/queries/gateway';
 import { useSite } from '../../../data/queries/sites';
-import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/FormScreen';
-import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { FormTextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme/tokens';
 
 /** The server normalizes both values and checks their characters. */
 function createSchema(t: TFunction): z.ZodObject<{ mn: z.ZodString; password: z.ZodString }> {
@@ -38,29 +35,27 @@ export function LoggerBindingScreen({ route }: ScreenProps<'LoggerBinding'>): Re
       save={values => bindLogger.mutateAsync(values)}
     >
       {mn ? <Notice tone="warning" message={t('gateway.logger.changeConsequence')} /> : null}
-      <Card>
-        <Column gap={spacing.md}>
-          <FormTextField
-            control={form.control}
-            name="mn"
-            label={t('gateway.logger.mn')}
-            hint={t('gateway.logger.mnHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            keyboardType="ascii-capable"
-          />
-          <FormTextField
-            control={form.control}
-            name="password"
-            label={t('gateway.logger.password')}
-            hint={t('gateway.logger.passwordHint')}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            keyboardType="ascii-capable"
-          />
-        </Column>
-      </Card>
+
+      <FormTextField
+        control={form.control}
+        name="mn"
+        label={t('gateway.logger.mn')}
+        hint={t('gateway.logger.mnHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('gateway.logger.password')}
+        hint={t('gateway.logger.passwordHint')}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+      />
+
       <Notice tone="neutral" icon="lock-open" message={t('gateway.logger.unencrypted')} />
     </FormScreen>
   );

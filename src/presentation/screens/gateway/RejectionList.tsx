@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GatewayRejection } from '../../../data/queries/gateway';
-import { Card } from '../../components/Card';
-import { CardHeading } from '../../components/CardHeading';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { TitledCard } from '../../components/TitledCard';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../i18n/timeFormat';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -24,28 +23,25 @@ function RejectionCard({ rejections }: { rejections: GatewayRejection[] }): Reac
   const count = rejections.reduce((sum, rejection) => sum + rejection.occurrenceCount, 0);
   const codes = rejections.map(rejection => rejection.code).filter(Boolean);
   return (
-    <Card>
-      <Column gap={spacing.sm}>
-        <CardHeading
-          icon={isOngoing ? 'warning' : 'history'}
-          tone={isOngoing ? 'warning' : 'neutral'}
-          title={t(`gateway.reasons.${reason}.cause`)}
-          subtitle={t('gateway.rejections.occurrences', { count, age: formatAge(t, lastAt, now) })}
-        />
-        {codes.length > 0 && (
-          <Row wrap gap={spacing.xs}>
-            {codes.map(code => (
-              <Text key={code} selectable size="small" weight="500" style={styles.code}>
-                {code}
-              </Text>
-            ))}
-          </Row>
-        )}
-        <Text size="small" color="text2">
-          {t(`gateway.reasons.${reason}.fix`)}
-        </Text>
-      </Column>
-    </Card>
+    <TitledCard
+      icon={isOngoing ? 'warning' : 'history'}
+      tone={isOngoing ? 'warning' : 'neutral'}
+      title={t(`gateway.reasons.${reason}.cause`)}
+      subtitle={t('gateway.rejections.occurrences', { count, age: formatAge(t, lastAt, now) })}
+    >
+      {codes.length > 0 && (
+        <Row wrap gap={spacing.xs}>
+          {codes.map(code => (
+            <Text key={code} selectable size="small" weight="500" style={styles.code}>
+              {code}
+            </Text>
+          ))}
+        </Row>
+      )}
+      <Text size="small" color="text2">
+        {t(`gateway.reasons.${reason}.fix`)}
+      </Text>
+    </TitledCard>
   );
 }
 
@@ -54,14 +50,12 @@ export function RejectionList({ rejections }: { rejections: GatewayRejection[] }
   const { t } = useTranslation();
   if (rejections.length === 0) {
     return (
-      <Card>
-        <CardHeading
-          icon="task-alt"
-          tone="neutral"
-          title={t('gateway.rejections.none')}
-          subtitle={t('gateway.rejections.noneHint')}
-        />
-      </Card>
+      <TitledCard
+        icon="task-alt"
+        tone="neutral"
+        title={t('gateway.rejections.none')}
+        subtitle={t('gateway.rejections.noneHint')}
+      />
     );
   }
   const reasons = [...new Set(rejections.map(rejection => rejection.reason))];

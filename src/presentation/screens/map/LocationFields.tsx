@@ -6,9 +6,12 @@ import { z } from 'zod';
 
 import type { Coordinate } from '../../../domain/geography';
 import { Field } from '../../components/Field';
+import { Column } from '../../components/Layout';
 import { FormNumberField } from '../../components/NumberField';
+import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import { createNumberSchema, createTextSchema } from '../../formSchemas';
+import { spacing } from '../../theme/tokens';
 import { FieldPair } from '../admin/shared/FieldPair';
 import { LocationPicker } from './LocationPicker';
 
@@ -48,13 +51,18 @@ export function LocationFields(): ReactNode {
 
   return (
     <>
-      <Field label={t('admin.site.location')} hint={t('admin.site.locationHint')}>
+      <Field label={t('admin.site.location')}>
         <LocationPicker value={coordinate ?? null} onChange={setCoordinate} />
       </Field>
-      <FieldPair>
-        <FormNumberField control={control} name="lat" label={t('admin.fields.lat')} />
-        <FormNumberField control={control} name="lng" label={t('admin.fields.lng')} />
-      </FieldPair>
+      <Column gap={spacing.xs}>
+        <FieldPair>
+          <FormNumberField control={control} name="lat" label={t('admin.fields.lat')} />
+          <FormNumberField control={control} name="lng" label={t('admin.fields.lng')} />
+        </FieldPair>
+        <Text size="small" color="text3">
+          {t('admin.site.coordinateHint')}
+        </Text>
+      </Column>
       <FormTextField
         control={control}
         name="addressText"

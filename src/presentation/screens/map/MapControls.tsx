@@ -48,7 +48,7 @@ export function MapControls({ camera, onScale, onFit }: MapControlsProps): React
           />
         </View>
         <View style={styles.buttonGroup}>
-          <IconButton icon="my-location" label={t('map.fit')} color="primary" onPress={onFit} />
+          <IconButton icon="center-focus-strong" label={t('map.fit')} color="primary" onPress={onFit} />
         </View>
       </Column>
     </Row>

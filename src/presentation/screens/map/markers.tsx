@@ -1,5 +1,3 @@
-/** The markers that maps share. Each builder returns the geometry that belongs to its drawing. */
-
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -9,13 +7,15 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, type Tone } from '../../theme/tokens';
+/** The markers that maps share. Each builder returns the geometry that belongs to its drawing. */
 
 type MarkerDrawing = Pick<MapMarker, 'content' | 'size' | 'anchorY'>;
 
 const PIN_SIZE = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
-export const LABEL_SIZE = { width: 104, height: 28 };
-// Clears a position dot at the same coordinate.
-export const LABEL_OFFSET = 7;
+export const LABEL_SIZE = { width: 104, height: 20 };
+export type LabelSide = 'below' | 'above';
+/** From a pin's coordinate down to the top of its label. */
+export const LABEL_OFFSETS: Record<LabelSide, number> = { below: 2, above: -58 };
 
 const PIN_OUTLINE = 'M22 43C15 33 8 26 8 18a14 14 0 0 1 28 0c0 8-7 15-14 25Z';
 const DOT_SIZE = { width: 48, height: 48 };
@@ -92,8 +92,20 @@ export function drawPin(props: PinProps): MarkerDrawing {
   return { content: <Pin {...props} />, size: PIN_SIZE, anchorY: PIN_SIZE.height };
 }
 
-export function drawLabel(text: string): MarkerDrawing {
-  return { content: <Label text={text} />, size: LABEL_SIZE, anchorY: 0 };
+export function drawLabel(text: string, side: LabelSide): MarkerDrawing {
+  // The drawing extends to its coordinate, since Google Maps requires an anchor within the marker.
+  const offset = LABEL_OFFSETS[side];
+  const paddingTop = Math.max(offset, 0);
+  const anchorY = paddingTop - offset;
+  return {
+    content: (
+      <View style={{ paddingTop }}>
+        <Label text={text} />
+      </View>
+    ),
+    size: { width: LABEL_SIZE.width, height: Math.max(paddingTop + LABEL_SIZE.height, anchorY) },
+    anchorY,
+  };
 }
 
 export function drawCluster(count: number, tone: Tone): MarkerDrawing {
@@ -110,7 +122,6 @@ const useStyles = createThemedStyles(theme => ({
     alignSelf: 'center',
     backgroundColor: theme.page,
     borderRadius: radius.sm,
-    marginTop: LABEL_OFFSET,
     maxWidth: LABEL_SIZE.width,
     overflow: 'hidden',
     paddingHorizontal: 3,

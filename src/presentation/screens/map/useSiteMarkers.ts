@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Site } from '../../../data/api/types';
 import type { MapMarker } from '../../../domain/adapters/location';
+import type { Coordinate } from '../../../domain/geography';
 import { MAX_ZOOM } from '../../../domain/viewport';
 import type { IconName } from '../../components/Icon';
 import { useTheme } from '../../theme/ThemeContext';
 import { SITE_STATUS_TONES, SITE_STATUSES } from '../sites/appearance';
-import { selectLabeledSites } from './labelLayout';
+import { layOutLabels } from './labelLayout';
 import { drawCluster, drawLabel, drawPin } from './markers';
 import { buildSiteIndex, findVisibleSites, type SiteCluster } from './siteClusters';
 import type { MapCamera } from './useMapCamera';
@@ -18,8 +19,10 @@ const PIN_ICONS: Record<Site['status'], IconName | undefined> = {
   online: undefined,
 };
 
-interface SiteSelection {
+interface SiteMarkerOptions {
   selectedIds?: readonly string[];
+  /** The coordinates of other markers, which the labels avoid. */
+  dots?: readonly Coordinate[];
   /** Receives several IDs for sites that no zoom level separates. Without it, markers ignore taps. */
   onSelect?: (siteIds: string[]) => void;
 }
@@ -28,7 +31,7 @@ interface SiteSelection {
 export function useSiteMarkers(
   sites: readonly Site[],
   camera: MapCamera,
-  { selectedIds = [], onSelect }: SiteSelection = {},
+  { selectedIds = [], dots = [], onSelect }: SiteMarkerOptions = {},
 ): MapMarker[] {
   const { t } = useTranslation();
   const { isDark } = useTheme();
@@ -44,9 +47,9 @@ export function useSiteMarkers(
     }
   }
 
-  const labels = selectLabeledSites(visible.sites, visible.clusters, camera.viewport).map(site => ({
-    ...drawLabel(site.name),
-    key: ['label', site.id, site.name, isDark].join(),
+  const labels = layOutLabels({ ...visible, dots }, camera.viewport).map(({ site, side }) => ({
+    ...drawLabel(site.name, side),
+    key: ['label', site.id, site.name, side, isDark].join(),
     coordinate: site,
   }));
   const pins = visible.sites.map(site => {

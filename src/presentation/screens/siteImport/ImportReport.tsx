@@ -78,9 +78,9 @@ function ErrorList({ summary: { errors, errorCount } }: { summary: ImportSummary
     <>
       <Notice tone="danger" message={t('siteImport.errorCount', { count: errorCount })} />
       <RowGroup>
-        {errors.map(({ row, column, message }) => (
+        {errors.map(({ row, column, message }, index) => (
           <ListRow
-            key={`${row} ${column}`}
+            key={index}
             icon="error-outline"
             tone="danger"
             title={t('siteImport.cell', { row, column })}

@@ -8,6 +8,7 @@ import { MEGABYTE } from '../../../domain/fileSize';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FileField } from '../../components/FileField';
+import { Column } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -38,12 +39,14 @@ function ImportResult({ summary }: { summary: ImportSummary }): ReactNode {
       }
     >
       <ScrollBody>
-        <EmptyState
-          icon="task-alt"
-          tone="success"
-          title={t('siteImport.done.title')}
-          description={t('siteImport.done.description')}
-        />
+        <Column>
+          <EmptyState
+            icon="task-alt"
+            tone="success"
+            title={t('siteImport.done.title')}
+            description={t('siteImport.done.description')}
+          />
+        </Column>
         <ImportCounts summary={summary} />
       </ScrollBody>
     </Screen>

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useShareDownload, XLSX_MIME_TYPE } from '../../../data/files/useShareDownload';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Column, Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { SubmitButton } from '../../components/SubmitButton';
-import { Text } from '../../components/Text';
-import { COMPACT_SPACING } from '../../theme/tokens';
+import { TitledCard } from '../../components/TitledCard';
 
 export function TemplateCard(): ReactNode {
   const { t } = useTranslation();
@@ -20,16 +15,11 @@ export function TemplateCard(): ReactNode {
     mimeType: XLSX_MIME_TYPE,
   };
   return (
-    <Card style={styles.card}>
-      <Row gap={COMPACT_SPACING} align="flex-start">
-        <IconTile icon="table-chart" size={44} />
-        <Column fill gap={2}>
-          <Text weight="600">{t('siteImport.template.title')}</Text>
-          <Text size="small" color="text2">
-            {t('siteImport.template.description')}
-          </Text>
-        </Column>
-      </Row>
+    <TitledCard
+      icon="table-chart"
+      title={t('siteImport.template.title')}
+      subtitle={t('siteImport.template.description')}
+    >
       <ErrorNotice error={share.error} />
       <SubmitButton
         label={t('siteImport.template.share')}
@@ -39,10 +29,6 @@ export function TemplateCard(): ReactNode {
         isLoading={share.isPending}
         onPress={() => share.mutate(template)}
       />
-    </Card>
+    </TitledCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: COMPACT_SPACING },
-});

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../../data/ServicesContext';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -53,12 +53,14 @@ export function PermissionDeniedScreen({
       }
     >
       <ScrollBody>
-        <EmptyState
-          icon="location-off"
-          tone="warning"
-          title={t('track.denied.title')}
-          description={t('track.denied.description')}
-        />
+        <Column>
+          <EmptyState
+            icon="location-off"
+            tone="warning"
+            title={t('track.denied.title')}
+            description={t('track.denied.description')}
+          />
+        </Column>
         <RowGroup>
           <ListRow
             icon="my-location"

@@ -36,7 +36,7 @@ export function TrackCard({ track, isWaiting, onPress }: TrackCardProps): ReactN
             {track.endReason === 'time_limit' && (
               <Pill tone="neutral" label={t('track.history.autoStopped')} />
             )}
-            {isWaiting && <Pill icon="cloud-upload" tone="warning" label={t('track.waitingToUpload')} />}
+            {isWaiting && <Pill icon="schedule" tone="warning" label={t('uploads.statuses.waiting')} />}
           </Row>
           <Text size="small" color="text2">
             {formatTimeRange(track)}

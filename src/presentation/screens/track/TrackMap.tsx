@@ -34,11 +34,15 @@ export function TrackMap({ path, fullPath, header, footer }: TrackMapProps): Rea
   const navigation = useStackNavigation();
   const sites = useSites().data;
   const siteBounds = useSiteBounds();
-  const camera = useMapCamera((fullPath ?? path).bounds ?? siteBounds);
+  const { bounds, segments, lastPoint } = fullPath ?? path;
+  const camera = useMapCamera(bounds ?? siteBounds);
   const siteMarkers = useSiteMarkers(
     useMemo(() => sites ?? [], [sites]),
     camera,
-    { onSelect: ([siteId]) => navigation.navigate('SiteDetail', { siteId }) },
+    {
+      dots: lastPoint ? [segments[0][0], lastPoint] : [],
+      onSelect: ([siteId]) => navigation.navigate('SiteDetail', { siteId }),
+    },
   );
   const pathMarkers: MapMarker[] = path.lastPoint
     ? [

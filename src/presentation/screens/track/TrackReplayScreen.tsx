@@ -46,7 +46,7 @@ export function TrackReplayScreen({ route }: ScreenProps<'TrackReplay'>): ReactN
       return isPartial ? (
         <EmptyState
           icon="cloud-upload"
-          title={t('track.waitingToUpload')}
+          title={t('uploads.statuses.waiting')}
           description={t('track.replay.partial')}
         />
       ) : (

@@ -5,14 +5,10 @@ import { useSites } from '../../../data/queries/sites';
 import { useRecording } from '../../../data/tracks/useRecorder';
 import { EMPTY_PATH } from '../../../domain/trackPath';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { TitledCard } from '../../components/TitledCard';
 import { useStackNavigation } from '../../navigation/types';
-import { COMPACT_SPACING } from '../../theme/tokens';
 import { BatterySheet } from './BatterySheet';
 import { PermissionDeniedScreen } from './PermissionDeniedScreen';
 import { RecorderNotices } from './RecorderNotices';
@@ -23,30 +19,19 @@ import { type TrackStart, useTrackStart } from './useTrackStart';
 function StartCard({ start }: { start: TrackStart }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Column gap={COMPACT_SPACING}>
-        <Row gap={COMPACT_SPACING}>
-          <IconTile icon="route" />
-          <Column fill>
-            <Text weight="600">{t('track.idleTitle')}</Text>
-            <Text size="small" color="text2">
-              {t('track.idleDescription')}
-            </Text>
-          </Column>
-        </Row>
-        {start.obstacle === 'locationDisabled' && (
-          <Notice tone="warning" icon="gps-off" message={t('track.location.disabled')} />
-        )}
-        {start.hasFailed && <Notice tone="danger" message={t('track.startFailed')} />}
-        <Button
-          label={t('track.start')}
-          icon="play-arrow"
-          size="large"
-          isLoading={start.isPending}
-          onPress={start.requestStart}
-        />
-      </Column>
-    </Card>
+    <TitledCard icon="route" title={t('track.idleTitle')} subtitle={t('track.idleDescription')}>
+      {start.blockReason === 'locationDisabled' && (
+        <Notice tone="warning" icon="gps-off" message={t('track.location.disabled')} />
+      )}
+      {start.hasFailed && <Notice tone="danger" message={t('track.startFailed')} />}
+      <Button
+        label={t('track.start')}
+        icon="play-arrow"
+        size="large"
+        isLoading={start.isPending}
+        onPress={start.requestStart}
+      />
+    </TitledCard>
   );
 }
 
@@ -56,11 +41,11 @@ export function TrackScreen(): ReactNode {
   const recording = useRecording();
   const start = useTrackStart();
   const { dataUpdatedAt } = useSites();
-  if (start.obstacle === 'denied' || start.obstacle === 'whenInUse') {
+  if (start.blockReason === 'denied' || start.blockReason === 'whenInUse') {
     return (
       <PermissionDeniedScreen
-        isAllowedWhenInUse={start.obstacle === 'whenInUse'}
-        onDismiss={start.dismissObstacle}
+        isAllowedWhenInUse={start.blockReason === 'whenInUse'}
+        onDismiss={start.dismissBlockReason}
       />
     );
   }
@@ -83,8 +68,8 @@ export function TrackScreen(): ReactNode {
         header={<RecorderNotices />}
         footer={recording ? <RecordingCard recording={recording} /> : <StartCard start={start} />}
       />
-      {start.obstacle === 'batteryWarning' && (
-        <BatterySheet onConfirm={start.acceptBatteryWarning} onClose={start.dismissObstacle} />
+      {start.blockReason === 'batteryWarning' && (
+        <BatterySheet onConfirm={start.acceptBatteryWarning} onClose={start.dismissBlockReason} />
       )}
     </Screen>
   );

@@ -7,15 +7,15 @@ import { useCurrentUser, useServices } from '../../../data/ServicesContext';
 import type { LocationPermission } from '../../../domain/adapters/location';
 
 /** What keeps a track from starting: the unread warning, the location switch, or too low a permission. */
-export type StartObstacle = 'batteryWarning' | 'locationDisabled' | Exclude<LocationPermission, 'always'>;
+export type StartBlockReason = 'batteryWarning' | 'locationDisabled' | Exclude<LocationPermission, 'always'>;
 
 export interface TrackStart {
-  obstacle: StartObstacle | null;
+  blockReason: StartBlockReason | null;
   isPending: boolean;
   hasFailed: boolean;
   requestStart: () => void;
   acceptBatteryWarning: () => void;
-  dismissObstacle: () => void;
+  dismissBlockReason: () => void;
 }
 
 export function useTrackStart(): TrackStart {
@@ -23,9 +23,13 @@ export function useTrackStart(): TrackStart {
   const { adapters, trackRecorder } = useServices();
   const { geolocation, keyValueStorage, locationPermissions } = adapters;
   const warningKey = `trackBatteryWarningAccepted/${useCurrentUser().id}`;
-  const [obstacle, setObstacle] = useState<StartObstacle | null>(null);
+  const [blockReason, setBlockReason] = useState<StartBlockReason | null>(null);
 
-  async function startTrack({ acceptsWarning }: { acceptsWarning: boolean }): Promise<StartObstacle | null> {
+  async function startTrack({
+    acceptsWarning,
+  }: {
+    acceptsWarning: boolean;
+  }): Promise<StartBlockReason | null> {
     if (acceptsWarning) {
       await keyValueStorage.setItem(warningKey, 'true');
     } else if ((await keyValueStorage.getItem(warningKey)) === null) {
@@ -47,18 +51,18 @@ export function useTrackStart(): TrackStart {
 
   const start = useMutation({
     mutationFn: startTrack,
-    onMutate: () => setObstacle(null),
-    onSuccess: setObstacle,
+    onMutate: () => setBlockReason(null),
+    onSuccess: setBlockReason,
   });
 
   // The user changes both settings outside the app, so they are checked again on the return to it.
   useEffect(() => {
     async function recheckSettings(): Promise<void> {
-      if (obstacle === 'locationDisabled' && (await geolocation.isEnabled())) {
-        setObstacle(null);
-      } else if (obstacle === 'denied' || obstacle === 'whenInUse') {
+      if (blockReason === 'locationDisabled' && (await geolocation.isEnabled())) {
+        setBlockReason(null);
+      } else if (blockReason === 'denied' || blockReason === 'whenInUse') {
         const permission = await locationPermissions.getPermission();
-        setObstacle(permission === 'always' ? null : permission);
+        setBlockReason(permission === 'always' ? null : permission);
       }
     }
     const subscription = AppState.addEventListener(
@@ -66,14 +70,14 @@ export function useTrackStart(): TrackStart {
       state => state === 'active' && recheckSettings(),
     );
     return () => subscription.remove();
-  }, [geolocation, locationPermissions, obstacle]);
+  }, [geolocation, locationPermissions, blockReason]);
 
   return {
-    obstacle,
+    blockReason,
     isPending: start.isPending,
     hasFailed: start.isError,
     requestStart: () => start.mutate({ acceptsWarning: false }),
     acceptBatteryWarning: () => start.mutate({ acceptsWarning: true }),
-    dismissObstacle: () => setObstacle(null),
+    dismissBlockReason: () => setBlockReason(null),
   };
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PHOTO_MISSING_CODE } from '../../../data/events/eventUpload';
 import { useIsOnline, useServices } from '../../../data/ServicesContext';
@@ -10,28 +10,9 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/Sheet';
+import { TransferProgress } from '../../components/TransferProgress';
 import { getErrorMessage } from '../../i18n/errorMessage';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
-
-function ProgressBar({ fraction }: { fraction: number }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const percentage = Math.round(fraction * 100);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('uploads.statuses.uploading')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
-    </View>
-  );
-}
+import { spacing } from '../../theme/tokens';
 
 function DiscardSheet({ group, onClose }: { group: UploadGroup; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +35,6 @@ function DiscardSheet({ group, onClose }: { group: UploadGroup; onClose: () => v
 /** A group's progress or failure, and its actions. */
 export function UploadControls({ group, onEdit }: { group: UploadGroup; onEdit?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { uploadQueue } = useServices();
   const isOnline = useIsOnline();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -65,7 +45,9 @@ export function UploadControls({ group, onEdit }: { group: UploadGroup; onEdit?:
   const isRetryable = refusal !== null || isDelayed;
   return (
     <>
-      {group.progress !== null && <ProgressBar fraction={group.progress} />}
+      {group.progress !== null && (
+        <TransferProgress label={t('uploads.statuses.uploading')} fraction={group.progress} />
+      )}
       {refusal && (
         <Notice
           tone="danger"
@@ -99,8 +81,6 @@ export function UploadControls({ group, onEdit }: { group: UploadGroup; onEdit?:
   );
 }
 
-const useStyles = createThemedStyles(theme => ({
-  track: { backgroundColor: theme.border, borderRadius: radius.pill, height: 6, overflow: 'hidden' },
-  fill: { backgroundColor: theme.tones.primary.graphic, height: '100%' },
+const styles = StyleSheet.create({
   textActions: { margin: -spacing.sm },
-}));
+});

@@ -19,7 +19,7 @@ interface ConfirmedActionProps {
   /** What will happen, one sentence each. */
   consequences: readonly string[];
   confirmLabel: string;
-  perform: () => Promise<unknown>;
+  runAction: () => Promise<unknown>;
   onDone?: () => void;
 }
 
@@ -31,14 +31,14 @@ export function ConfirmedAction({
   question,
   consequences,
   confirmLabel,
-  perform,
+  runAction,
   onDone,
 }: ConfirmedActionProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const action = useMutation({
-    mutationFn: perform,
+    mutationFn: runAction,
     onSuccess() {
       setIsSheetOpen(false);
       onDone?.();

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import type { KeepStateOptions } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useExitAfterSave } from '../../../hooks/useExitAfterSave';
@@ -6,13 +7,20 @@ import { useStackNavigation } from '../../../navigation/types';
 import { ConfirmedAction } from './ConfirmedAction';
 
 interface FormDeleteActionProps
-  extends Pick<ComponentProps<typeof ConfirmedAction>, 'label' | 'consequences' | 'perform'> {
+  extends Pick<ComponentProps<typeof ConfirmedAction>, 'label' | 'consequences' | 'runAction'> {
   recordName: string;
-  discardEdits: () => void;
+  form: { reset: (values: undefined, options: KeepStateOptions) => void };
+  /** How many screens show the record and close with it. */
+  screenCount?: number;
 }
 
 /** Deletes the record that a form edits, then leaves without asking about the form's edits. */
-export function FormDeleteAction({ recordName, discardEdits, ...props }: FormDeleteActionProps): ReactNode {
+export function FormDeleteAction({
+  recordName,
+  form,
+  screenCount = 1,
+  ...props
+}: FormDeleteActionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { scheduleExit } = useExitAfterSave();
@@ -22,8 +30,8 @@ export function FormDeleteAction({ recordName, discardEdits, ...props }: FormDel
       question={t('admin.deleteQuestion', { name: recordName })}
       confirmLabel={t('common.delete')}
       onDone={() => {
-        discardEdits();
-        scheduleExit(() => navigation.goBack());
+        form.reset(undefined, { keepDirtyValues: false });
+        scheduleExit(() => navigation.pop(screenCount));
       }}
     />
   );

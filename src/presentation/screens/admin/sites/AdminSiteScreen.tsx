@@ -124,7 +124,7 @@ function SiteActions({ site }: { site: SiteDetail }): ReactNode {
         question={t('admin.deleteQuestion', { name: site.name })}
         consequences={t('admin.site.deleteConsequences', { returnObjects: true })}
         confirmLabel={t('common.delete')}
-        perform={() => deleteSite.mutateAsync(siteId)}
+        runAction={() => deleteSite.mutateAsync(siteId)}
         onDone={closeSiteScreens}
       />
     </>

@@ -156,8 +156,8 @@ function DeviceForm({
           label={t('admin.device.delete')}
           recordName={device.name}
           consequences={t('admin.device.deleteConsequences', { returnObjects: true })}
-          perform={() => deleteDevice.mutateAsync(device.id)}
-          discardEdits={() => form.reset(undefined, { keepDirtyValues: false })}
+          runAction={() => deleteDevice.mutateAsync(device.id)}
+          form={form}
         />
       )}
     </FormScreen>

@@ -74,9 +74,11 @@ function PointForm({ title, site, point }: { title: string; site: SiteDetail; po
   const device = useController({ control, name: 'deviceId' });
   const isUnitLocked = Boolean(point?.lastAt);
 
-  function fillStandardCode(standardCode: StandardCode): void {
+  function fillStandardCode(standardCode: StandardCode | undefined): void {
+    const values = standardCode ?? { code: suggestCode('point', site.points), name: '', unit: '' };
     for (const name of ['code', 'name', 'unit'] as const) {
-      form.setValue(name, standardCode[name], { shouldDirty: true, shouldValidate: true });
+      form.setValue(name, values[name], { shouldDirty: true });
+      form.clearErrors(name);
     }
   }
 
@@ -137,8 +139,8 @@ function PointForm({ title, site, point }: { title: string; site: SiteDetail; po
           label={t('admin.point.delete')}
           recordName={point.name}
           consequences={t('admin.point.deleteConsequences', { returnObjects: true })}
-          perform={() => deletePoint.mutateAsync(point.id)}
-          discardEdits={() => form.reset(undefined, { keepDirtyValues: false })}
+          runAction={() => deletePoint.mutateAsync(point.id)}
+          form={form}
         />
       )}
     </FormScreen>

@@ -6,7 +6,8 @@ import { SelectField } from '../../../components/Select';
 
 interface StandardCodeFieldProps {
   code: string;
-  onSelect: (standardCode: StandardCode) => void;
+  /** Receives undefined for a custom point. */
+  onSelect: (standardCode: StandardCode | undefined) => void;
 }
 
 /** Offers the HJ 212 quantities. It shows the one that has the point's current `code`, if any does. */
@@ -20,9 +21,7 @@ export function StandardCodeField({ code, onSelect }: StandardCodeFieldProps): R
       label={t('admin.point.standardCode')}
       hint={t(isError ? 'admin.point.standardCodesFailed' : 'admin.point.standardCodeHint')}
       value={findStandardCode(code)?.code ?? ''}
-      onChange={value =>
-        onSelect(findStandardCode(value) ?? { code: '', legacyCode: null, name: '', unit: '' })
-      }
+      onChange={value => onSelect(findStandardCode(value))}
       options={[
         { value: '', label: t('admin.point.customCode') },
         ...standardCodes.map(entry => ({ value: entry.code, label: `${entry.name} · ${entry.code}` })),

@@ -126,7 +126,7 @@ function ActivationAction({ user }: { user: User }): ReactNode {
         ...t(`admin.user.${action}.consequences`, { returnObjects: true }),
       ]}
       confirmLabel={t(`admin.user.${action}.confirm`)}
-      perform={() => updateUser.mutateAsync({ id: user.id, active: !user.active })}
+      runAction={() => updateUser.mutateAsync({ id: user.id, active: !user.active })}
     />
   );
 }

@@ -1,26 +1,23 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import type { SiteDetail } from '../../../data/api/types';
 import { useSession } from '../../../data/ServicesContext';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { buildExampleRequest, getReportUrl, KEY_PLACEHOLDER } from './exampleRequest';
+import { buildExampleRequest, getReportUrl } from './exampleRequest';
 
-interface ShareSetupButtonProps {
-  site: SiteDetail;
-  /** Only known directly after its creation. */
-  gatewayKey?: string;
+interface SetupSharing {
+  hasFailed: boolean;
+  shareSetup: (gatewayKey: string) => void;
 }
 
 /** Shares the URL, the site's codes and an example request as text. */
-export function ShareSetupButton({ site, gatewayKey }: ShareSetupButtonProps): ReactNode {
+export function useShareSetup(site: SiteDetail): SetupSharing {
   const { t } = useTranslation();
   const serverUrl = useSession(state => state.serverUrl);
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function shareSetup(): Promise<void> {
+  async function shareSetup(gatewayKey: string): Promise<void> {
     const codeLines = [
       ...site.points.map(point => `${point.code}: ${point.name}${point.unit && ` (${point.unit})`}`),
       ...site.devices.map(device => `${device.code}: ${device.name}`),
@@ -29,7 +26,7 @@ export function ShareSetupButton({ site, gatewayKey }: ShareSetupButtonProps): R
       t('gateway.http.shareTitle', { name: site.name }),
       `POST ${getReportUrl(serverUrl)}`,
       codeLines.join('\n'),
-      buildExampleRequest(serverUrl, site, gatewayKey ?? KEY_PLACEHOLDER),
+      buildExampleRequest(serverUrl, site, gatewayKey),
       t('gateway.http.exampleHint'),
     ];
     try {
@@ -40,16 +37,5 @@ export function ShareSetupButton({ site, gatewayKey }: ShareSetupButtonProps): R
     }
   }
 
-  return (
-    <>
-      {hasFailed && <Notice tone="danger" message={t('gateway.http.shareFailed')} />}
-      <Button
-        icon="share"
-        variant="tinted"
-        size={gatewayKey ? 'large' : 'regular'}
-        label={t(gatewayKey ? 'gateway.key.share' : 'gateway.http.share')}
-        onPress={shareSetup}
-      />
-    </>
-  );
+  return { hasFailed, shareSetup };
 }
