@@ -26,7 +26,6 @@ export const events = defineResource({
       tooLarge: 'A photo larger than {{size}} MB was not added. Choose a smaller one or use the camera.',
       permissionDenied: 'Weirline is not allowed to use the camera or your photos.',
       cameraUnavailable: 'The camera is not available. Choose a photo from the library.',
-      openSettings: 'Open settings',
       missing: 'A photo is no longer on this phone. Edit the event to remove it.',
     },
     delete: {
@@ -60,7 +59,6 @@ export const events = defineResource({
       tooLarge: '有照片超过 {{size}} MB，未能添加。请选择较小的照片或直接拍照。',
       permissionDenied: '清堰没有使用相机或相册的权限。',
       cameraUnavailable: '相机不可用，请从相册选择照片。',
-      openSettings: '打开设置',
       missing: '有照片已不在本机，请编辑事件并将其移除。',
     },
     delete: {

@@ -13,7 +13,6 @@ export const map = defineResource({
       hint: 'Tap the map, or type the coordinates below.',
       pin: 'Chosen location',
       useCurrentPosition: 'Use current position',
-      openSettings: 'Open settings',
       inaccurate: 'This position is only accurate to about {{accuracyM}} m. Tap the map to correct it.',
       failures: {
         denied: 'Weirline is not allowed to use your location.',
@@ -34,7 +33,6 @@ export const map = defineResource({
       hint: '点击地图选点，或在下方输入经纬度。',
       pin: '已选位置',
       useCurrentPosition: '使用当前位置',
-      openSettings: '打开设置',
       inaccurate: '当前定位误差约 {{accuracyM}} 米，可点击地图修正。',
       failures: {
         denied: '清堰未获得定位权限。',

@@ -102,7 +102,7 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactNode {
           tone="danger"
           message={failure.message}
           {...(failure.isPermissionDenied && {
-            actionLabel: t('events.photos.openSettings'),
+            actionLabel: t('common.openSettings'),
             onPress: () => Linking.openSettings(),
           })}
         />

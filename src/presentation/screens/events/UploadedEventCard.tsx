@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { SiteEvent } from '../../../data/events/eventCache';
 import { parsePhotoUrl } from '../../../data/events/eventPhotos';
 import { useDeleteEvent } from '../../../data/queries/events';
-import { useCurrentUser, useIsOnline } from '../../../data/ServicesContext';
+import { useCurrentUser } from '../../../data/ServicesContext';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/Sheet';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime } from '../../i18n/timeFormat';
@@ -18,7 +17,6 @@ import { EventCard } from './EventCard';
 
 function DeleteEventSheet({ event, onClose }: { event: SiteEvent; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const deleteEvent = useDeleteEvent(event);
   return (
     <ConfirmSheet
@@ -27,14 +25,12 @@ function DeleteEventSheet({ event, onClose }: { event: SiteEvent; onClose: () =>
       title={t('events.delete.title')}
       description={t('events.delete.description')}
       confirmLabel={t('events.delete.confirm')}
-      isConfirmDisabled={!isOnline}
+      needsConnection
       isLoading={deleteEvent.isPending}
       error={deleteEvent.error}
       onConfirm={() => deleteEvent.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
-    >
-      {!isOnline && <Notice tone="neutral" icon="cloud-off" message={t('common.needsConnection')} />}
-    </ConfirmSheet>
+    />
   );
 }
 

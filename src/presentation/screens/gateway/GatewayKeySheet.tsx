@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { SiteDetail } from '../../../data/api/types';
 import { useRotateGatewayKey } from '../../../data/queries/gateway';
-import { useIsOnline } from '../../../data/ServicesContext';
 import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/Sheet';
 import { CodeBlock } from './CodeBlock';
@@ -18,7 +17,6 @@ interface GatewayKeySheetProps {
 /** Confirms, then shows the new key. The key exists only in this component's mutation. */
 export function GatewayKeySheet({ site, hasKey, onClose }: GatewayKeySheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const rotateKey = useRotateGatewayKey(site.id);
   const { hasFailed, shareSetup } = useShareSetup(site);
 
@@ -52,7 +50,7 @@ export function GatewayKeySheet({ site, hasKey, onClose }: GatewayKeySheetProps)
       description={site.name}
       confirmLabel={t(`gateway.key.${action}.confirm`)}
       isLoading={rotateKey.isPending}
-      isConfirmDisabled={!isOnline}
+      needsConnection
       error={rotateKey.error}
       onConfirm={() => rotateKey.mutate()}
       onClose={onClose}

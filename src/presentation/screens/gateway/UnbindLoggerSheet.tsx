@@ -21,6 +21,7 @@ export function UnbindLoggerSheet({ siteId, siteName, onClose }: UnbindLoggerShe
       title={t('gateway.logger.unbind.question')}
       description={siteName}
       confirmLabel={t('gateway.logger.unbind.confirm')}
+      needsConnection
       isLoading={unbindLogger.isPending}
       error={unbindLogger.error}
       onConfirm={() => unbindLogger.mutate(undefined, { onSuccess: onClose })}

@@ -39,7 +39,7 @@ function PositionNotice({ result }: { result?: LocationFix | PositionFailure }):
   const { t } = useTranslation();
   const { locationPermissions } = useServices().adapters;
   if (typeof result === 'string') {
-    const action = { actionLabel: t('map.picker.openSettings'), onPress: locationPermissions.openSettings };
+    const action = { actionLabel: t('common.openSettings'), onPress: locationPermissions.openSettings };
     return (
       <Notice
         tone="warning"

@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/Layout';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { useBackHandler } from '../../hooks/useBackHandler';
 
 function PermissionPill({ isAllowed }: { isAllowed: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function PermissionDeniedScreen({
 }: PermissionDeniedScreenProps): ReactNode {
   const { t } = useTranslation();
   const { locationPermissions } = useServices().adapters;
+  useBackHandler(true, onDismiss);
   return (
     <Screen
       title={t('common.tabs.track')}
@@ -44,7 +46,7 @@ export function PermissionDeniedScreen({
             style={styles.action}
           />
           <Button
-            label={t('track.openSettings')}
+            label={t('common.openSettings')}
             size="large"
             onPress={locationPermissions.openSettings}
             style={styles.action}

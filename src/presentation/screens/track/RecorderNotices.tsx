@@ -25,7 +25,7 @@ function LocationNotice(): ReactNode {
           tone="danger"
           icon="location-off"
           message={t(`track.location.${status}`)}
-          actionLabel={t('track.openSettings')}
+          actionLabel={t('common.openSettings')}
           onPress={locationPermissions.openSettings}
         />
       );

@@ -66,6 +66,7 @@ export function ConfirmedAction({
           tone={tone}
           title={question}
           confirmLabel={confirmLabel}
+          needsConnection
           isLoading={action.isPending}
           error={action.error}
           onConfirm={() => action.mutate()}
