@@ -3,9 +3,8 @@ import { isLocationEnabled } from 'react-native-device-info';
 import NativeGeolocation, { type GeoPosition } from 'react-native-geolocation-service';
 
 import type { Geolocation, LocationFix } from '../../domain/adapters/location';
+import { FIX_INTERVAL_MS, FIX_TIMEOUT_MS } from './fixTiming';
 
-const FIX_INTERVAL_MS = 1_000;
-const FIX_TIMEOUT_MS = 20_000;
 const MAX_CACHED_FIX_AGE_MS = 10_000;
 
 const OPTIONS = {

@@ -1,18 +1,22 @@
-/** Base maps of mainland China are GCJ-02. gcoord leaves coordinates outside China unchanged. */
-
-import gcoord from 'gcoord';
+import gcoord, { type CRSTypes } from 'gcoord';
 import type { LatLng, Region } from 'react-native-maps';
 
 import type { Coordinate } from '../../domain/geography';
 import { type Camera, getVisibleBounds, TILE_SIZE, type Viewport } from '../../domain/viewport';
+import { isInGcj02Area } from './gcj02Area';
+
+function getBaseMapDatum(coordinate: Coordinate): CRSTypes {
+  return isInGcj02Area(coordinate) ? gcoord.GCJ02 : gcoord.WGS84;
+}
 
 export function convertToBaseMap({ lat, lng }: Coordinate): LatLng {
-  const [longitude, latitude] = gcoord.transform([lng, lat], gcoord.WGS84, gcoord.GCJ02);
+  const [longitude, latitude] = gcoord.transform([lng, lat], gcoord.WGS84, getBaseMapDatum({ lat, lng }));
   return { latitude, longitude };
 }
 
 export function convertFromBaseMap({ latitude, longitude }: LatLng): Coordinate {
-  const [lng, lat] = gcoord.transform([longitude, latitude], gcoord.GCJ02, gcoord.WGS84);
+  const datum = getBaseMapDatum({ lat: latitude, lng: longitude });
+  const [lng, lat] = gcoord.transform([longitude, latitude], datum, gcoord.WGS84);
   return { lat, lng };
 }
 
