@@ -10,6 +10,7 @@ import { fileAdapters } from './files';
 import { locationAdapters } from './location';
 import { notificationAdapters } from './notifications';
 import { tokenStorage } from './tokenStorage';
+import { xhrFetch } from './xhrFetch';
 
 export const nativeAdapters: PlatformAdapters = {
   ...fileAdapters,
@@ -17,7 +18,7 @@ export const nativeAdapters: PlatformAdapters = {
   ...notificationAdapters,
   connectivity,
   deviceInfo,
-  fetch: (request, init) => fetch(request, init),
+  fetch: xhrFetch,
   keyValueStorage: createAsyncStorage('weirline'),
   tokenStorage,
 };

@@ -4,6 +4,7 @@ import type { PlatformAdapters } from '../../domain/platform';
 import type { ServerClock } from '../serverClock';
 import type { ConnectionStore } from '../stores/connectionStore';
 import type { SessionStore } from '../stores/sessionStore';
+import { checkResponse } from './checkResponse';
 import { NetworkError, parseErrorResponse } from './errors';
 import type { paths } from './schema.generated';
 import type { Language } from './types';
@@ -46,20 +47,12 @@ export function createApiClient(dependencies: ApiClientDependencies): ApiClient 
     if (token) {
       request.headers.set('Authorization', `Bearer ${token}`);
     }
+    const requestTime = Date.now();
     const response = await fetchWithTimeout(request);
-    if (response.ok) {
-      connectionStore.setState({ isServerReachable: true });
-      serverClock.synchronize(response.headers.get('Server-Time'));
-      return response;
-    }
-    const error = parseErrorResponse(response.status, await response.text());
-    const isOutage = error instanceof NetworkError || error.code === 'unavailable';
-    connectionStore.setState({ isServerReachable: !isOutage });
-    // A late 401 for an earlier token must not end the current session.
-    if (!isOutage && response.status === 401 && token && token === sessionStore.getState().token) {
-      await sessionStore.getState().endSession('expired');
-    }
-    throw error;
+    const error = response.ok ? null : parseErrorResponse(response.status, await response.text());
+    await checkResponse(dependencies, token, error);
+    serverClock.synchronize(response.headers.get('Server-Time'), requestTime);
+    return response;
   }
 
   // The server address can change at sign-in, so each request resolves it instead of a fixed baseUrl.

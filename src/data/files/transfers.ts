@@ -7,6 +7,7 @@ import {
   type TransferRequest,
   type TransferResponse,
 } from '../../domain/adapters/files';
+import { checkResponse } from '../api/checkResponse';
 import { NetworkError, parseErrorResponse } from '../api/errors';
 import type { CoreServices } from '../services';
 
@@ -69,27 +70,15 @@ async function runTransfer(
   options: TransferOptions,
   transfer: TransferFunction,
 ): Promise<string> {
-  const { connectionStore, sessionStore } = services;
-  const { token } = sessionStore.getState();
+  const { token } = services.sessionStore.getState();
   // The token must never reach another host, as it would for a serverPath such as "@example.com".
   if (!options.serverPath.startsWith('/')) {
     throw new Error(`serverPath must start with "/": ${options.serverPath}`);
   }
   const { status, bodyText } = await transferWithTimeout(services, options, transfer);
   const error = status >= 200 && status < 300 ? null : parseErrorResponse(status, bodyText);
-  connectionStore.setState({ isServerReachable: !(error instanceof NetworkError) });
-  if (!error) {
-    return bodyText;
-  }
-  if (
-    !(error instanceof NetworkError) &&
-    status === 401 &&
-    token &&
-    token === sessionStore.getState().token
-  ) {
-    await sessionStore.getState().endSession('expired');
-  }
-  throw error;
+  await checkResponse(services, token, error);
+  return bodyText;
 }
 
 /** Posts the file at `path` with `fields` as a multipart form, and resolves to the JSON response. */
@@ -113,14 +102,10 @@ export async function uploadFile<ResponseBody>(
 
 /** Creates the file at `path` only if the download completes within the session that started it. */
 export async function downloadFile(services: CoreServices, options: TransferOptions): Promise<void> {
-  const { adapters, sessionStore } = services;
-  const { token } = sessionStore.getState();
+  const { adapters } = services;
   const partialPath = `${CACHE_DIRECTORY}/partial/${createUuid()}`;
   try {
     await runTransfer(services, { ...options, path: partialPath }, adapters.fileTransfer.download);
-    if (token !== sessionStore.getState().token) {
-      throw new NetworkError(`The session ended during the download of ${options.serverPath}`);
-    }
     await adapters.fileStorage.moveFile(partialPath, options.path);
   } finally {
     await adapters.fileStorage.deleteFile(partialPath);

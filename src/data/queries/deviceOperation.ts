@@ -10,7 +10,7 @@ export type WeeklyRuntime = Schemas['WeeklyRuntimeResponse'];
 
 const RUNTIME_POLL_INTERVAL_MS = 60_000;
 
-export const runtimeKeys = {
+const runtimeKeys = {
   week: (deviceId: string) => ['runtime', deviceId] as const,
 };
 

@@ -1,5 +1,6 @@
 import { type QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
+import { sortByName } from '../../domain/sorting';
 import { type ApiClient, getData } from '../api/client';
 import type { Site, SiteDetail } from '../api/types';
 import { useServices } from '../ServicesContext';
@@ -17,12 +18,12 @@ export const siteKeys = {
   data: (siteId: string) => ['siteData', siteId] as const,
 };
 
-/** All visible sites, so that search, filters and the map work without a request. */
+/** All visible sites in name order, so that search, filters and the map work without a request. */
 export function useSites(): UseQueryResult<Site[]> {
   const { api } = useServices();
   return useQuery({
     queryKey: siteKeys.list,
-    queryFn: () => fetchAllPages(query => getData(api.GET('/sites', { params: { query } }))),
+    queryFn: () => fetchAllPages(query => getData(api.GET('/sites', { params: { query } }))).then(sortByName),
   });
 }
 

@@ -12,7 +12,7 @@ export type TrendRange = NonNullable<
 
 const REFETCH_INTERVAL_MS = 60_000;
 
-export const trendKeys = {
+const trendKeys = {
   point: (pointId: string, range: TrendRange) => ['trends', 'point', pointId, range] as const,
   alarm: (alarmId: string) => ['trends', 'alarm', alarmId] as const,
 };

@@ -6,7 +6,7 @@ import { useServices } from '../ServicesContext';
 import { fetchAllPages } from './paging';
 import { siteKeys } from './sites';
 
-export const userKeys = {
+const userKeys = {
   all: ['users'] as const,
   list: ['users', 'list'] as const,
   detail: (userId: string) => ['users', 'detail', userId] as const,

@@ -1,6 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '../../domain/platform';
+import { sortByName } from '../../domain/sorting';
 import { createThrottle } from '../../domain/throttle';
 import type { Site } from '../api/types';
 import { alarmKeys } from '../queries/alarms';
@@ -36,9 +37,13 @@ function patchSiteList(queryClient: QueryClient, patch: (sitesById: Map<string, 
       queryClient.invalidateQueries({ queryKey: siteKeys.list }, { cancelRefetch: false });
       return;
     }
-    const sitesById = new Map((data as Site[]).map(site => [site.id, site]));
+    const previousSites = data as Site[];
+    const sitesById = new Map(previousSites.map(site => [site.id, site]));
     patch(sitesById);
-    query.setData([...sitesById.values()], { manual: true });
+    const sites = [...sitesById.values()];
+    // Each comparison of names is a native call in Hermes, so the list is sorted only when a name changed.
+    const hasSameNames = sites.every((site, index) => site.name === previousSites[index]?.name);
+    query.setData(hasSameNames ? sites : sortByName(sites), { manual: true });
   });
 }
 

@@ -113,11 +113,17 @@ export class RealtimeConnection {
   }
 
   private handleClose(code?: number): void {
-    if (this.hasReceivedEvent || code === CLOSE_UNAUTHENTICATED) {
+    const wasEstablished = this.hasReceivedEvent;
+    if (wasEstablished || code === CLOSE_UNAUTHENTICATED) {
       // The API client turns the outcome into a sign-out or the offline state.
       refreshQueries(this.services.queryClient, profileKey);
     }
     this.closeSocket();
+    if (wasEstablished && !focusManager.isFocused()) {
+      // Android pauses timers in the background, so a delayed attempt would wait until the app is opened.
+      this.openSocket();
+      return;
+    }
     const maxDelayMs = Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount);
     this.failureCount += 1;
     // The jitter spreads the clients of a restarted server.

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
@@ -141,4 +142,23 @@ test('a promotion adds the Admin row', async () => {
   await sendEvent(realtime, { type: 'resync' });
 
   expect(await screen.findByRole('button', { name: /Sites, users/ })).toBeOnTheScreen();
+});
+
+test('a connection that drops in the background is reopened without a timer', async () => {
+  const { realtime } = await renderSites();
+  focusManager.setFocused(false);
+
+  await act(async () => realtime.closeConnection());
+
+  expect(realtime.urls).toHaveLength(2);
+});
+
+test('a renamed site moves to its position in name order', async () => {
+  const sites = ['Site 10', 'Site 2'].map(name => buildSite({ name }));
+  const { realtime } = await renderApp(new InMemoryServer({ sites }));
+  await screen.findByText('Site 2');
+
+  await sendEvent(realtime, { type: 'sites', items: [{ ...sites[0], name: 'Site 1' }] });
+
+  expect(screen.getAllByText(/^Site \d+$/).map(text => text.props.children)).toEqual(['Site 1', 'Site 2']);
 });

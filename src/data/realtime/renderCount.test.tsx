@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
-import { buildPoint, buildSite } from '../../../dev/inMemoryServer/records';
-import { pressButton, renderApp, sendEvent } from '../../../dev/testing/renderApp';
+import { buildPoint, buildSite, getTimeAgo } from '../../../dev/inMemoryServer/records';
+import { advanceTime, pressButton, renderApp, sendEvent } from '../../../dev/testing/renderApp';
 
 const mockRecordRender = jest.fn();
 
@@ -36,4 +36,34 @@ test('one reading renders one tile', async () => {
     .map(([label]) => label)
     .filter(label => /^Point/.test(label));
   expect(renderedTiles).toEqual([expect.stringMatching(/^Point 2, 4\.2 m/)]);
+});
+
+describe('with 2,000 sites', () => {
+  const sites = Array.from({ length: 2000 }, (_, index) => buildSite({ name: `Site ${index}` }));
+
+  async function renderSites() {
+    mockRecordRender.mockClear();
+    const app = await renderApp(new InMemoryServer({ sites }));
+    await screen.findByText('Site 0');
+    await advanceTime(1_000);
+    return app;
+  }
+
+  test('the list mounts fewer than 100 cards', async () => {
+    await renderSites();
+
+    expect(mockRecordRender.mock.calls.filter(([, phase]) => phase === 'mount').length).toBeLessThan(100);
+  });
+
+  test("one site's report renders at most its card and the summary", async () => {
+    const { realtime } = await renderSites();
+    mockRecordRender.mockClear();
+
+    await sendEvent(realtime, {
+      type: 'siteActivities',
+      items: [{ id: sites[0].id, status: sites[0].status, lastReportAt: getTimeAgo(5) }],
+    });
+
+    expect([1, 2]).toContain(mockRecordRender.mock.calls.length);
+  });
 });
