@@ -44,6 +44,8 @@ export function createSessionStore(
     },
 
     async startSession(token, user) {
+      // An interruption must not leave the new token beside an earlier user's record.
+      await keyValueStorage.removeItem(USER_KEY);
       await tokenStorage.setToken(token);
       // Stored with the token, so that a later build's default server never receives it.
       await keyValueStorage.setItem(SERVER_URL_KEY, get().serverUrl);
@@ -53,8 +55,10 @@ export function createSessionStore(
 
     async endSession(endReason) {
       set({ token: null, user: null, endReason });
-      await keyValueStorage.removeItem(USER_KEY);
-      await tokenStorage.removeToken();
+      // Either removal is enough to keep the session from being restored.
+      await Promise.all([keyValueStorage.removeItem(USER_KEY), tokenStorage.removeToken()]).catch(
+        console.error,
+      );
     },
 
     async setUser(user) {

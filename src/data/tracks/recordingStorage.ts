@@ -84,9 +84,10 @@ export function createRecordingStorage(storage: KeyValueStorage): RecordingStora
     },
 
     async removeRecording() {
-      await storage.removeItem(HEADER_KEY);
+      // Reset first, so that the next track is stored from its first point even if a removal fails.
       savedHeaderJson = null;
       savedPointCount = 0;
+      await storage.removeItem(HEADER_KEY);
       const chunkKeys = (await storage.getAllKeys()).filter(key => key.startsWith(CHUNK_KEY_PREFIX));
       await Promise.all(chunkKeys.map(key => storage.removeItem(key)));
     },

@@ -228,7 +228,8 @@ export function createUploadQueue(services: CoreServices): UploadQueue {
   }
 
   async function start(): Promise<Unsubscribe> {
-    const items = await storage.loadItems();
+    // An unreadable storage must not block start-up. Its items are loaded again at the next launch.
+    const items = (await storage.loadItems().catch(console.error)) ?? [];
     itemsById = new Map(items.map(item => [item.id, item]));
     nextSequence = items.reduce((sequence, item) => Math.max(sequence, item.sequence + 1), 0);
     isStarted = true;

@@ -35,11 +35,15 @@ export async function startPreferences({
   deviceInfo,
   keyValueStorage,
 }: PlatformAdapters): Promise<Unsubscribe> {
-  const storedJson = await keyValueStorage.getItem(STORAGE_KEY);
+  // Unreadable preferences fall back to the defaults instead of blocking start-up.
+  const storedPreferences = await keyValueStorage
+    .getItem(STORAGE_KEY)
+    .then(json => JSON.parse(json ?? '{}'))
+    .catch(console.error);
   updatePreferences({
     language: deviceInfo.getLanguageTag().startsWith('zh') ? 'zh' : 'en',
     themeMode: 'system',
-    ...JSON.parse(storedJson ?? '{}'),
+    ...storedPreferences,
   });
   await i18n.changeLanguage(getLanguage());
   applyNativeTheme(usePreferences.getState());
