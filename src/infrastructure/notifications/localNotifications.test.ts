@@ -56,3 +56,15 @@ test('a launching tap that also arrives as an event is reported once', async () 
 
   expect(listener.mock.calls).toEqual([[target]]);
 });
+
+test('the launching tap is not reported again in the next session', async () => {
+  const displayed = await displayNotification({ id: '2' });
+  notifee.getInitialNotification.mockResolvedValue({ notification: displayed });
+  const nextSessionListener = jest.fn();
+
+  localNotifications.subscribeToPresses(jest.fn());
+  localNotifications.subscribeToPresses(nextSessionListener);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(nextSessionListener).not.toHaveBeenCalled();
+});

@@ -15,6 +15,10 @@ const CHANNEL_ID = 'messages';
 let handleBackgroundEvent: ((event: Event) => void) | undefined;
 notifee.onBackgroundEvent(async event => handleBackgroundEvent?.(event));
 
+// The tap that launches the app can arrive both as an event and as the initial notification, which Android
+// returns again in each later session.
+const pressedIds = new Set<string | undefined>();
+
 export const localNotifications: LocalNotifications = {
   async hasPermission() {
     return (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -53,13 +57,10 @@ export const localNotifications: LocalNotifications = {
   dismissNotifications: () => notifee.cancelDisplayedNotifications(),
 
   subscribeToPresses(listener) {
-    // The tap that launches the app can arrive both as an event and as the initial notification.
-    let lastPressedId: string | undefined;
-
     function reportPress(notification: Notification | undefined): void {
       const targetJson = notification?.data?.target;
-      if (typeof targetJson === 'string' && notification?.id !== lastPressedId) {
-        lastPressedId = notification?.id;
+      if (typeof targetJson === 'string' && !pressedIds.has(notification?.id)) {
+        pressedIds.add(notification?.id);
         listener(JSON.parse(targetJson));
       }
     }

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
+import { Vibration } from 'react-native';
 
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { buildAlarm, buildUser } from '../../../dev/inMemoryServer/records';
@@ -99,6 +100,30 @@ test('a burst in the background is one notification that sounds once', async () 
     { id, isAudible: true, title: 'Warning: level high' },
     { id, isAudible: false, title: '2 new messages' },
   ]);
+});
+
+test('only the first critical alarm of a burst sounds again', async () => {
+  const { deliverMessage, localNotifications } = await renderSignedIn();
+  focusManager.setFocused(false);
+
+  await deliverMessage();
+  await deliverMessage({ level: 'critical' });
+  await deliverMessage({ level: 'critical' });
+
+  expect(localNotifications.displayed.map(({ isAudible }) => isAudible)).toEqual([true, true, false]);
+});
+
+test.each([
+  ['critical', 1],
+  ['warning', 0],
+])('two %s alarms in the foreground cause %i vibrations', async (level, expectedCount) => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+  const { deliverMessage } = await renderSignedIn();
+
+  await deliverMessage({ level });
+  await deliverMessage({ level });
+
+  expect(vibrate).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('a message after the burst sounds again', async () => {

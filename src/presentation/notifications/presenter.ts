@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { Vibration } from 'react-native';
 
 import { startPushDelivery } from '../../data/push/pushDelivery';
 import type { Services } from '../../data/services';
@@ -10,11 +11,21 @@ import { EMPTY_NOTIFICATION_STATE, useNotificationStore } from '../stores/notifi
 import { summarizeMessages } from './summary';
 
 const BURST_DURATION_MS = 30_000;
+// Three pulses on Android. iOS reads the numbers as pauses between pulses of a fixed length.
+const CRITICAL_VIBRATION_PATTERN_MS = [0, 500, 500, 500, 500, 500];
 
 interface Burst {
   notificationId: string;
   startAt: number;
   messages: readonly PushMessage[];
+}
+
+function isFirstCritical(
+  newMessages: readonly PushMessage[],
+  shownMessages: readonly PushMessage[],
+): boolean {
+  const isCritical = (message: PushMessage): boolean => message.level === 'critical';
+  return newMessages.some(isCritical) && !shownMessages.some(isCritical);
 }
 
 function startSessionNotifications(services: Services): Unsubscribe {
@@ -36,13 +47,17 @@ function startSessionNotifications(services: Services): Unsubscribe {
         body,
         target,
         channelName: i18n.t('messages.notification.channelName'),
-        isAudible: !currentBurst,
+        isAudible: !currentBurst || isFirstCritical(newMessages, currentBurst.messages),
       })
       .catch(console.error);
   }
 
   function showBanner(newMessages: readonly PushMessage[]): void {
-    useNotificationStore.setState(state => ({ bannerMessages: [...newMessages, ...state.bannerMessages] }));
+    const { bannerMessages } = useNotificationStore.getState();
+    useNotificationStore.setState({ bannerMessages: [...newMessages, ...bannerMessages] });
+    if (isFirstCritical(newMessages, bannerMessages)) {
+      Vibration.vibrate(CRITICAL_VIBRATION_PATTERN_MS);
+    }
   }
 
   const stopFunctions = [
