@@ -21,8 +21,8 @@ export function createFakeAdapters(environment: FakeEnvironment): {
 } {
   const network = createFakeNetwork(environment.fetch);
   const files = createFakeFileAdapters(environment, network);
-  const location = createFakeLocationAdapters(environment, network);
-  const notifications = createFakeNotificationAdapters(environment, network);
+  const location = createFakeLocationAdapters(environment.storage);
+  const notifications = createFakeNotificationAdapters(environment);
   return {
     adapters: {
       ...files.adapters,

@@ -4,8 +4,7 @@ import type {
   LocationPermission,
   ServiceNotification,
 } from '../../../src/domain/adapters/location';
-import type { FakeEnvironment } from '../environment';
-import type { FakeNetwork } from '../network';
+import type { KeyValueStorage } from '../../../src/domain/platform';
 import { getSimulatedPosition } from './simulatedRoute';
 
 export type FakeSignal = 'good' | 'weak' | 'off';
@@ -26,10 +25,10 @@ const PERMISSION_KEY = 'fakeLocationPermission';
 const FIX_INTERVAL_MS = 1_000;
 const SIMULATED_SPEED_M_PER_S = 12;
 
-export function createFakeLocationAdapters(
-  { storage }: FakeEnvironment,
-  _network: FakeNetwork,
-): { adapters: LocationAdapters; controls: FakeLocationControls } {
+export function createFakeLocationAdapters(storage: KeyValueStorage): {
+  adapters: LocationAdapters;
+  controls: FakeLocationControls;
+} {
   const listeners = new Set<(fix: LocationFix) => void>();
   let permissionOutcome: LocationPermission | null = null;
   let signal: FakeSignal = 'good';
