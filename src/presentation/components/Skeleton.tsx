@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { COMPACT_SPACING, radius, spacing } from '../theme/tokens';
 import { Card } from './Card';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
+
+const MIN_HEIGHT_WITH_BODY = 110;
 
 /** Placeholder cards of the given `heights`, in the shape of the content that is loading. */
 export function Skeleton({ heights = [76, 76, 76, 76, 76] }: { heights?: readonly number[] }): ReactNode {
@@ -15,11 +17,14 @@ export function Skeleton({ heights = [76, 76, 76, 76, 76] }: { heights?: readonl
     <Column accessible role="progressbar" aria-label={t('common.loading')} gap={spacing.sm}>
       {heights.map((height, index) => (
         <Card key={index} style={[styles.card, { height }]}>
-          <View style={[styles.block, styles.tile]} />
-          <Column fill gap={spacing.sm}>
-            <View style={[styles.block, styles.title]} />
-            <View style={[styles.block, styles.subtitle]} />
-          </Column>
+          <Row gap={COMPACT_SPACING}>
+            <View style={[styles.block, styles.tile]} />
+            <Column fill gap={spacing.sm}>
+              <View style={[styles.block, styles.title]} />
+              <View style={[styles.block, styles.subtitle]} />
+            </Column>
+          </Row>
+          {height >= MIN_HEIGHT_WITH_BODY && <View style={[styles.block, styles.body]} />}
         </Card>
       ))}
     </Column>
@@ -27,9 +32,10 @@ export function Skeleton({ heights = [76, 76, 76, 76, 76] }: { heights?: readonl
 }
 
 const useStyles = createThemedStyles(theme => ({
-  card: { flexDirection: 'row', gap: COMPACT_SPACING, overflow: 'hidden' },
+  card: { gap: COMPACT_SPACING, overflow: 'hidden' },
   block: { backgroundColor: theme.border, borderRadius: radius.sm },
   tile: { borderRadius: radius.md, height: 40, width: 40 },
-  title: { height: 14, marginTop: 2, width: '62%' },
+  title: { height: 14, width: '62%' },
+  body: { flex: 1, opacity: 0.45 },
   subtitle: { height: 12, opacity: 0.6, width: '38%' },
 }));

@@ -5,6 +5,7 @@ import { type SharedDownload, useShareDownload } from '../../data/files/useShare
 import { useIsOnline } from '../../data/ServicesContext';
 import type { IconButtonProps } from '../components/IconButton';
 import { ErrorNotice, Notice } from '../components/Notice';
+import { Text } from '../components/Text';
 
 interface Export {
   action: IconButtonProps;
@@ -23,7 +24,11 @@ export function useExport(label: string, download: SharedDownload | undefined): 
   if (share.isPending) {
     notice = <Notice tone="primary" icon="hourglass-top" message={t('reports.export.preparing')} />;
   } else if (download && !isOnline) {
-    notice = <Notice tone="neutral" message={t('reports.export.needsConnection')} />;
+    notice = (
+      <Text size="small" color="text3" align="center">
+        {t('reports.export.needsConnection')}
+      </Text>
+    );
   } else if (share.error && share.variables.serverPath === download?.serverPath) {
     notice = <ErrorNotice error={share.error} onRetry={startExport} />;
   }

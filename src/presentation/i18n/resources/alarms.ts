@@ -31,7 +31,7 @@ export const alarms = defineResource({
       archived: 'Closed when its source was deleted',
     },
     acknowledge: 'Acknowledge',
-    needsConnection: 'Handling alarms needs a connection to the server.',
+    needsConnection: 'Handling alarms needs a connection.',
     closeWithNote: 'Close with note',
     noActiveTitle: 'No active alarms',
     noActiveDescription: 'New alarms appear here as soon as they are raised.',

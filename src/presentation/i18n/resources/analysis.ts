@@ -13,8 +13,6 @@ export const analysis = defineResource({
     labelledCount: '{{count}} {{label}}',
     bar_one: '{{label}}: {{count}} alarm',
     bar_other: '{{label}}: {{count}} alarms',
-    // A date-fns format pattern that fits under a bar
-    axisDatePattern: 'MMM d',
     showMore: 'Show more',
     previousDay: 'Previous day',
     nextDay: 'Next day',
@@ -43,7 +41,6 @@ export const analysis = defineResource({
     topPoints: '报警最多的测点',
     labelledCount: '{{label}} {{count}}',
     bar_other: '{{label}}：{{count}} 条报警',
-    axisDatePattern: 'M/d',
     showMore: '显示更多',
     previousDay: '前一天',
     nextDay: '后一天',

@@ -10,7 +10,7 @@ export const time = defineResource({
     days: '{{count}} d',
     hourUnit: 'h',
     // date-fns format patterns
-    patterns: { day: 'MMM d', date: 'MMM d, yyyy', month: 'MMMM yyyy' },
+    patterns: { axisDay: 'MMM d', day: 'MMM d', date: 'MMM d, yyyy', month: 'MMMM yyyy' },
   },
   zh: {
     justNow: '刚刚',
@@ -20,6 +20,6 @@ export const time = defineResource({
     hours: '{{count}} 小时',
     days: '{{count}} 天',
     hourUnit: '小时',
-    patterns: { day: 'M月d日', date: 'yyyy年M月d日', month: 'yyyy年M月' },
+    patterns: { axisDay: 'M/d', day: 'M月d日', date: 'yyyy年M月d日', month: 'yyyy年M月' },
   },
 });

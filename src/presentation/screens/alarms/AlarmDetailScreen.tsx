@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../../data/api/types';
 import { useAlarm } from '../../../data/queries/alarms';
-import { Button } from '../../components/Button';
 import { ListRow, RowGroup } from '../../components/ListRow';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/Notice';
 import { getUsableData, QueryContent } from '../../components/QueryState';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SubmitButton } from '../../components/SubmitButton';
 import type { ScreenProps } from '../../navigation/types';
 import { AlarmSummaryCard } from './AlarmSummaryCard';
 import { AlarmTimeline } from './AlarmTimeline';
@@ -23,16 +23,11 @@ function AlarmActions({
   alarm: Alarm;
   onRequestClose: (alarm: Alarm) => void;
 }): ReactNode {
-  const { t } = useTranslation();
   const { buttonProps, error } = useAlarmAction(alarm, onRequestClose);
   return (
     <>
-      {buttonProps.disabled ? (
-        <Notice tone="neutral" message={t('alarms.needsConnection')} />
-      ) : (
-        <ErrorNotice error={error} />
-      )}
-      <Button size="large" {...buttonProps} />
+      <ErrorNotice error={error} />
+      <SubmitButton {...buttonProps} />
     </>
   );
 }
@@ -55,7 +50,7 @@ export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetai
       }
     >
       <ScrollBody onRefresh={alarmQuery.refetch}>
-        <QueryContent query={alarmQuery} skeletonHeights={[160, 72, 200]}>
+        <QueryContent query={alarmQuery} skeletonHeights={[84, 72, 250]}>
           {alarm => (
             <>
               <AlarmSummaryCard alarm={alarm} />

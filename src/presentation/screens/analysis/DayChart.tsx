@@ -29,7 +29,7 @@ function useDayLabels(): { getDateLabel(day: Day): string; getBarLabel(day: Day)
   const { t } = useTranslation();
   const formatDate = (day: Day, pattern: string): string => format(parseISO(day.date), pattern);
   return {
-    getDateLabel: day => formatDate(day, t('analysis.axisDatePattern')),
+    getDateLabel: day => formatDate(day, t('time.patterns.axisDay')),
     getBarLabel: day =>
       t('analysis.bar', { label: formatDate(day, t('time.patterns.day')), count: day.count }),
   };

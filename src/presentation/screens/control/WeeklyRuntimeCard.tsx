@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,6 @@ import { ErrorNotice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { formatDay } from '../../i18n/timeFormat';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { formatHours } from './appearance';
@@ -44,7 +43,7 @@ function RuntimeBars({ days }: Pick<WeeklyRuntime, 'days'>): ReactNode {
   const maxRuntimeS = Math.max(1, ...days.map(day => day.runtimeS));
   return (
     <Card style={styles.card}>
-      <Row gap={spacing.xs} align="flex-end">
+      <Row gap={0} align="flex-end">
         {days.map(({ date, runtimeS, startCount }) => {
           const day = parseISO(date);
           const hours = formatHours(runtimeS);
@@ -54,7 +53,7 @@ function RuntimeBars({ days }: Pick<WeeklyRuntime, 'days'>): ReactNode {
             <Column
               key={date}
               accessible
-              aria-label={`${formatDay(t, day.getTime(), day.getTime())}, ${summary}`}
+              aria-label={`${format(day, t('time.patterns.day'))}, ${summary}`}
               fill
               align="center"
               gap={2}
@@ -63,8 +62,8 @@ function RuntimeBars({ days }: Pick<WeeklyRuntime, 'days'>): ReactNode {
                 {hours}
               </Text>
               <View style={[styles.bar, runtimeS === 0 && styles.emptyBar, { height }]} />
-              <Text size="caption" color="text3">
-                {`${day.getMonth() + 1}/${day.getDate()}`}
+              <Text size="caption" color="text3" numberOfLines={1} adjustsFontSizeToFit>
+                {format(day, t('time.patterns.axisDay'))}
               </Text>
               <Text size="caption" color="text2" weight="500">
                 {t('control.runtime.starts', { count: startCount })}

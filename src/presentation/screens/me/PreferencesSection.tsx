@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   requestNotificationPermission,
@@ -34,7 +35,11 @@ function SelectRow<Value extends string>({ icon, ...props }: SelectRowProps<Valu
       <ListRow
         icon={icon}
         title={props.label}
-        trailing={<Text color="text2">{selectedOption?.label}</Text>}
+        trailing={
+          <Text color="text2" align="right" style={styles.value}>
+            {selectedOption?.label}
+          </Text>
+        }
         hasChevron
       />
     </Select>
@@ -96,3 +101,7 @@ export function PreferencesSection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '40%' },
+});

@@ -27,13 +27,18 @@ export function SignInScreen(): ReactNode {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
       >
         <Column align="center" justify="center" style={styles.brand}>
-          <Logo size={72} />
-          <Text size="heading" weight="700" style={styles.appName}>
-            {t('common.appName')}
-          </Text>
-          <Text size="small" color="text3" align="center">
-            {t('signIn.tagline')}
-          </Text>
+          {/* The code step opens the keyboard at once, and its input and errors must fit above it. */}
+          <Logo size={isCodeSent ? 48 : 72} />
+          {!isCodeSent && (
+            <>
+              <Text size="heading" weight="700" style={styles.appName}>
+                {t('common.appName')}
+              </Text>
+              <Text size="small" color="text3" align="center">
+                {t('signIn.tagline')}
+              </Text>
+            </>
+          )}
         </Column>
         {isCodeSent ? (
           <CodeStep identifier={identifier} onChangeIdentifier={() => setIsCodeSent(false)} />

@@ -1,4 +1,5 @@
 /** The layers of TrendChart. LineChart adds its `x` and `y` scales to the props of each. */
+import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Line, Path, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
@@ -7,7 +8,7 @@ import type { DecoratorProps } from 'react-native-svg-charts';
 import { formatNumber, formatQuantity } from '../../../domain/numbers';
 import type { Thresholds } from '../../../domain/readings';
 import { buildTimeAxis, type Sample, type ValueAxis } from '../../../domain/trends';
-import { formatClockTime, formatDay } from '../../i18n/timeFormat';
+import { formatClockTime } from '../../i18n/timeFormat';
 import { useTheme } from '../../theme/ThemeContext';
 import { FONT_FAMILY, spacing, typeScale } from '../../theme/tokens';
 
@@ -51,7 +52,7 @@ export function Axes({ x, y, domain }: LayerProps<{ domain: ChartDomain }>): Rea
         .filter(tick => x(end) - x(tick) >= TIME_LABEL_HALF_WIDTH)
         .map(tick => (
           <ChartLabel key={tick} x={x(tick)} y={y(valueAxis.min) + 20} textAnchor="middle">
-            {timeAxis.unit === 'hour' ? formatClockTime(tick) : formatDay(t, tick, tick)}
+            {timeAxis.unit === 'hour' ? formatClockTime(tick) : format(tick, t('time.patterns.axisDay'))}
           </ChartLabel>
         ))}
     </G>
