@@ -52,6 +52,10 @@ export function defineScene(name: string, { role = 'operator', open, request, em
 
   for (const [state, routeHandler] of Object.entries(routeHandlers)) {
     test(`${name} ${state}`, async ({ page, locale, previewUrl, serverUrl }) => {
+      if (routeHandler || interceptResponse) {
+        // Live updates would replace the scripted responses.
+        await page.routeWebSocket(/\/realtime/, () => undefined);
+      }
       if (interceptResponse) {
         await page.route(`${serverUrl}/**`, interceptResponse);
       }

@@ -1,7 +1,7 @@
 // Orders Chinese by pinyin, and "Pump 2" before "Pump 10".
 const nameCollator = new Intl.Collator('zh', { numeric: true });
 
-export function compareNames(first: { name: string }, second: { name: string }): number {
+function compareNames(first: { name: string }, second: { name: string }): number {
   return nameCollator.compare(first.name, second.name);
 }
 

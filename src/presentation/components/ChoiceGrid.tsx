@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '../theme/ThemeContext';
 import { COMPACT_SPACING, radius, spacing } from '../theme/tokens';
@@ -23,6 +24,8 @@ interface ChoiceGridProps<Value extends string> extends FieldProps {
 
 // Each is narrow enough to leave room for the gaps; the cells then grow to fill their row.
 const CELL_BASIS = { 2: '40%', 3: '28%', 4: '20%' } as const;
+// Above this, a word is wider than a cell of three or four columns.
+const MAX_NARROW_CELL_FONT_SCALE = 1.15;
 
 /** A single choice among a few options, each a tile with an icon. */
 export function ChoiceGrid<Value extends string>({
@@ -33,6 +36,8 @@ export function ChoiceGrid<Value extends string>({
   ...fieldProps
 }: ChoiceGridProps<Value>): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = CELL_BASIS[fontScale > MAX_NARROW_CELL_FONT_SCALE ? 2 : columnCount];
   return (
     <Field {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} align="stretch" wrap>
@@ -46,7 +51,7 @@ export function ChoiceGrid<Value extends string>({
               aria-label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.cell, { flexBasis: CELL_BASIS[columnCount] }, isSelected && styles.selected]}
+              style={[styles.cell, { flexBasis }, isSelected && styles.selected]}
             >
               <Icon name={option.icon} color={color} />
               <Text size="small" weight={isSelected ? '600' : '500'} align="center" color={color}>

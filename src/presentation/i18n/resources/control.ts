@@ -77,7 +77,7 @@ export const control = defineResource({
       isolation: 'A lockout here does not replace isolating the equipment on site.',
       lockTitle: 'Lock out {{name}}?',
       lockDescription: 'Remote Start and Set value are blocked until you or an admin release it.',
-      stillRunning: 'This device is running. A lockout does not stop it.',
+      stillRunning: 'It is running, and a lockout will not stop it.',
       reason: 'Reason',
       lock: 'Lock out',
       release: 'Release lockout',

@@ -1,8 +1,7 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSites } from '../../../data/queries/sites';
-import { sortByName } from '../../../domain/sorting';
 import { SelectPill } from '../../components/Select';
 
 interface SiteFilterPillProps {
@@ -13,11 +12,7 @@ interface SiteFilterPillProps {
 
 export function SiteFilterPill({ siteId, onChange }: SiteFilterPillProps): ReactNode {
   const { t } = useTranslation();
-  const sites = useSites().data;
-  const siteOptions = useMemo(
-    () => sortByName(sites ?? []).map(site => ({ value: site.id, label: site.name })),
-    [sites],
-  );
+  const siteOptions = useSites().data?.map(site => ({ value: site.id, label: site.name })) ?? [];
   return (
     <SelectPill
       label={t('alarms.siteFilter')}

@@ -39,15 +39,17 @@ export function SiteStatusCard({ site }: { site: Site }): ReactNode {
   return (
     <Card>
       <Column gap={spacing.sm}>
-        <Row>
-          <Column fill>
-            <Text weight="500">{site.addressText || t(`sites.types.${site.type}`)}</Text>
-            <Text size="small" color="text2">
-              {[lastReport, lastInspection].filter(Boolean).join(' · ')}
-            </Text>
-          </Column>
-          <SiteStatusPill status={site.status} />
-        </Row>
+        <Column gap={2}>
+          <Row align="flex-start">
+            <Column fill>
+              <Text weight="500">{site.addressText || t(`sites.types.${site.type}`)}</Text>
+            </Column>
+            <SiteStatusPill status={site.status} />
+          </Row>
+          <Text size="small" color="text2">
+            {[lastReport, lastInspection].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
         {site.status === 'offline' && site.lastReportAt && (
           <DetailLine icon="sensors-off" tone="neutral" text={t('sites.detail.readOnly')} />
         )}

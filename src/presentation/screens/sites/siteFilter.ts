@@ -1,5 +1,4 @@
 import type { Site } from '../../../data/api/types';
-import { compareNames } from '../../../domain/sorting';
 import { matchesSearch } from '../../../domain/text';
 import { SITE_STATUSES } from './appearance';
 import { getDaysUntilInspection } from './inspection';
@@ -28,12 +27,11 @@ function matchesInspection(site: Site, filter: InspectionFilter, now: number): b
 function compareUrgency(first: Site, second: Site): number {
   return (
     Math.sign(second.criticalAlarmCount) - Math.sign(first.criticalAlarmCount) ||
-    SITE_STATUSES.indexOf(first.status) - SITE_STATUSES.indexOf(second.status) ||
-    compareNames(first, second)
+    SITE_STATUSES.indexOf(first.status) - SITE_STATUSES.indexOf(second.status)
   );
 }
 
-/** Returns the matching sites: those with a critical alarm first, then by status and name. */
+/** Returns the matching sites: those with a critical alarm first, then by status, then in the given order. */
 export function filterSites(sites: readonly Site[], filter: SiteFilter, now: number): Site[] {
   return sites
     .filter(
