@@ -26,6 +26,7 @@ async def ingest_submissions(
     await execute_for_records(session, statements.UPDATE_POINTS, batch.changed_points.values())
     await execute_for_records(session, statements.UPDATE_DEVICES, batch.changed_devices.values())
     await execute_for_records(session, statements.UPSERT_STATE_INTERVALS, batch.intervals.values())
+    await execute_for_records(session, statements.SPLIT_STATE_INTERVALS, batch.late_states)
     await execute_for_records(session, statements.INSERT_LATE_STATES, batch.late_states)
     await execute_for_records(session, statements.UPDATE_SITES, batch.changed_sites.values())
     await save_alarm_changes(session, batch.alarm_changes, now)

@@ -70,6 +70,34 @@ UPSERT_STATE_INTERVALS = text("""
     ON CONFLICT (device_id, start_at) DO UPDATE SET last_reported_at = excluded.last_reported_at
 """)
 
+# Cuts a gap into each interval that a backfilled state contradicts, for INSERT_LATE_STATES to fill.
+# The interval resumes offlineAfterMin later at the latest, by when its own state was reported again.
+SPLIT_STATE_INTERVALS = text("""
+    WITH conflicts AS (
+        SELECT covering.*, new.at, lag(new.at) OVER by_time IS NULL AS is_first,
+            lead(new.at) OVER by_time - interval '1 microsecond' AS resumed_until,
+            least(covering.last_reported_at, new.at + interval '1 minute' * offline_after_min) AS resumed_at
+        FROM unnest(CAST(:device_id AS uuid[]), CAST(:start_at AS timestamptz[]), CAST(:state AS text[]))
+            AS new (device_id, at, state), settings, LATERAL (
+                SELECT * FROM device_state_intervals WHERE device_id = new.device_id AND start_at < new.at
+                ORDER BY start_at DESC LIMIT 1
+            ) AS covering
+        WHERE new.at < covering.last_reported_at AND new.state <> covering.state
+        WINDOW by_time AS (PARTITION BY covering.device_id, covering.start_at ORDER BY new.at)
+    ), truncated AS (
+        UPDATE device_state_intervals AS intervals SET last_reported_at = at - interval '1 microsecond'
+        FROM conflicts
+        WHERE is_first AND intervals.device_id = conflicts.device_id
+            AND intervals.start_at = conflicts.start_at
+    ), resumed AS (
+        INSERT INTO device_state_intervals (device_id, start_at, last_reported_at, state)
+        SELECT device_id, resumed_at, coalesce(resumed_until, last_reported_at), state FROM conflicts
+        WHERE resumed_at <= coalesce(resumed_until, last_reported_at)
+    )
+    UPDATE devices SET interval_start_at = resumed_at, state_since = resumed_at
+    FROM conflicts WHERE resumed_until IS NULL AND (id, interval_start_at) = (device_id, start_at)
+""")
+
 # A backfilled state enters the history unless an interval already covers its time.
 INSERT_LATE_STATES = text("""
     INSERT INTO device_state_intervals (device_id, start_at, last_reported_at, state)
