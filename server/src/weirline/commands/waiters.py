@@ -34,8 +34,7 @@ class CommandWaiters:
                 del self._futures_by_site_id[site_id]
 
     def handle_change(self, topic: str, ids: list[UUID]) -> None:
-        # A "site" change can be an archive or a key rotation, which must end the poll.
-        if topic in ("command", "site"):
+        if topic == "command":
             self._wake_sites(ids)
 
     def handle_reconnect(self) -> None:

@@ -18,7 +18,7 @@ MAX_IDS_PER_PAYLOAD = 200
 #   alarm     alarms that opened or changed
 #   message   users whose messages changed
 #   access    users whose sessions, role or assignments changed
-#   command   sites with a new or resolved command
+#   command   sites with a new or resolved command, or a revoked gateway key
 Topic = Literal["report", "site", "alarm", "message", "access", "command"]
 
 NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) payload")
