@@ -1,6 +1,8 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { v4 as createUuid } from 'uuid';
 
 import {
@@ -32,8 +34,18 @@ function movePickedFile(uri: string, name: string): Promise<PickedFile> {
   });
 }
 
+/** Without the permission, the library opens a black viewfinder on iOS. Android's camera app needs none. */
+async function requireCameraPermission(): Promise<void> {
+  if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED) {
+    throw new PhotoPickerError('permissionDenied');
+  }
+}
+
 export const filePicker: FilePicker = {
   async pickPhotos(source, maxCount) {
+    if (source === 'camera') {
+      await requireCameraPermission();
+    }
     const {
       assets = [],
       errorCode,

@@ -3,6 +3,7 @@ import { render } from '@testing-library/react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import Pdf from 'react-native-pdf';
+import { request } from 'react-native-permissions';
 import Share from 'react-native-share';
 import { WebView } from 'react-native-webview';
 
@@ -26,6 +27,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
   pick: jest.fn(),
 }));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-pdf', () => jest.fn(() => null));
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
@@ -52,6 +54,15 @@ test('a denied camera names its reason', async () => {
   launchCamera.mockResolvedValueOnce({ errorCode: 'permission' });
 
   await expect(filePicker.pickPhotos('camera', 1)).rejects.toMatchObject({ reason: 'permissionDenied' });
+});
+
+test('a camera that iOS has blocked is not opened', async () => {
+  launchCamera.mockClear();
+  request.mockResolvedValueOnce('blocked');
+
+  await expect(filePicker.pickPhotos('camera', 1)).rejects.toMatchObject({ reason: 'permissionDenied' });
+
+  expect(launchCamera).not.toHaveBeenCalled();
 });
 
 test('a cancelled document picker returns null', async () => {
