@@ -26,8 +26,8 @@ export const MAX_ZOOM = 19;
 
 const MAX_LATITUDE = 85;
 const MAX_FIT_ZOOM = 16;
-// Room for a pin above its coordinate, a label below it, and the map's buttons.
-const FIT_PADDING: Pixel = { x: 76, y: 52 };
+// Room for a pin above its coordinate, a label above or below it, and the map's buttons.
+const FIT_PADDING: Pixel = { x: 76, y: 62 };
 
 export function projectToWorld({ lat, lng }: Coordinate, zoom: number): Pixel {
   const worldSize = TILE_SIZE * 2 ** zoom;
