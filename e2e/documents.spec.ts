@@ -46,7 +46,7 @@ test('an opened document is readable after a restart without the server', async 
   await page.reload();
   await openDocuments(page);
 
-  await expect(getVisibleText(page, 'On this phone')).toBeVisible();
+  await expect(getVisibleText(page, 'Saved')).toBeVisible();
   await openRules(page);
 });
 

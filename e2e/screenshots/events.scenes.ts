@@ -7,6 +7,10 @@ async function openEvents(page, t) {
   await getButton(page, t('sites.detail.events')).click();
 }
 
+async function waitForPhotos(page) {
+  await page.locator('img').first().waitFor({ state: 'attached' });
+}
+
 async function fillForm(page, t) {
   const photo = await getButton(page, t('events.photos.open', { number: 1 })).first().screenshot({ type: 'jpeg' });
   await getButton(page, t('events.add')).click();
@@ -22,7 +26,7 @@ async function addEvent(page, t) {
 
 async function openEventsOffline(page, t) {
   await openEvents(page, t);
-  await page.locator('img').first().waitFor({ state: 'attached' });
+  await waitForPhotos(page);
   await setPhoneConnected(page, false);
 }
 
@@ -30,6 +34,7 @@ async function openUploads(page, t) {
   const message = t('common.notAvailable');
   await page.route('**/photos', route => route.fulfill({ status: 404, json: { code: 'site_not_found', message } }));
   await openEvents(page, t);
+  await waitForPhotos(page);
   await addEvent(page, t);
   await page.getByText(message).waitFor();
   await setPhoneConnected(page, false);

@@ -18,7 +18,7 @@ export const adminUsers = defineResource({
       name: 'Name',
       language: 'Language',
       languageHint: 'For the e-mails that this user receives.',
-      emailHint: 'For sign-in codes and alarm e-mails. An admin needs one.',
+      emailHint: 'For sign-in codes and alarms. Admins need one.',
       phoneHint: 'For sign-in without an e-mail: support reads out the code.',
       roleHints: {
         operator: 'Sees and operates assigned sites only.',

@@ -6,7 +6,7 @@ export const gateway = defineResource({
     title: 'Gateway',
     states: {
       reporting: { title: 'Reporting', hint: 'Data from this site is arriving.' },
-      silent: { title: 'Not reporting', hint: 'Check the gateway’s power, signal and clock.' },
+      silent: { title: 'Not reporting', hint: 'Check its power, signal and clock.' },
       neverReported: { title: 'Waiting for the first report', hint: 'This page updates when it arrives.' },
     },
     lastReport: 'Last report',

@@ -6,7 +6,7 @@ export const siteImport = defineResource({
     template: {
       title: 'Start from the template',
       description:
-        'Send it to a computer and fill it in with Excel or WPS: one row for each device or point.',
+        'Fill it in with Excel or WPS, one row for each device or point.',
       share: 'Share template',
       fileName: 'Site import template.xlsx',
     },
@@ -52,7 +52,7 @@ export const siteImport = defineResource({
     title: '导入站点',
     template: {
       title: '从模板开始',
-      description: '把模板发送到电脑，用 Excel 或 WPS 填写，每台设备或每个测点一行。',
+      description: '用 Excel 或 WPS 填写，每台设备或每个测点一行。',
       share: '分享模板',
       fileName: '站点导入模板.xlsx',
     },

@@ -10,11 +10,12 @@ import { PhotoRow } from './PhotoRow';
 interface EventCardProps extends PropsWithChildren {
   content: EventContent;
   subtitle: string;
+  siteName?: string;
   trailing?: ReactNode;
 }
 
 /** What an uploaded and a queued event have in common. `children` follow the photos. */
-export function EventCard({ content, subtitle, trailing, children }: EventCardProps): ReactNode {
+export function EventCard({ content, subtitle, siteName, trailing, children }: EventCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TitledCard
@@ -23,6 +24,7 @@ export function EventCard({ content, subtitle, trailing, children }: EventCardPr
       subtitle={subtitle}
       trailing={trailing}
     >
+      {siteName ? <Text weight="600">{siteName}</Text> : null}
       <Text selectable>{content.note}</Text>
       {content.photos.length > 0 && <PhotoRow photos={content.photos} />}
       {children}

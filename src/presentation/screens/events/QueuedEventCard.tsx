@@ -29,7 +29,8 @@ export function QueuedEventCard({ event, group, hasSiteName }: QueuedEventCardPr
   return (
     <EventCard
       content={content}
-      subtitle={hasSiteName ? `${event.siteName} · ${time}` : time}
+      subtitle={time}
+siteName={hasSiteName ? event.siteName : undefined}
       trailing={<UploadStatusPill group={group} />}
     >
       <UploadControls group={group} onEdit={openForm} />

@@ -17,8 +17,6 @@ interface MapViewProps {
   markers: readonly MapMarker[];
   paths?: readonly MapPath[];
   onPress?: (coordinate: Coordinate) => void;
-  /** Floats over the top of the map. */
-  header?: ReactNode;
   /** Floats over the bottom of the map, without moving it. */
   popup?: ReactNode;
   /** Lies below the area that the camera frames. */
@@ -32,7 +30,6 @@ export function MapView({
   markers,
   paths = [],
   onPress,
-  header,
   popup,
   footer,
 }: MapViewProps): ReactNode {
@@ -52,7 +49,6 @@ export function MapView({
         />
       </View>
       <View onLayout={camera.onLayout} style={styles.overlay}>
-        <View style={styles.header}>{header}</View>
         <MapControls
           camera={camera.viewport}
           onScale={factor => camera.moveCamera(viewport => scaleCamera(viewport, factor))}
@@ -70,11 +66,11 @@ const useStyles = createThemedStyles(theme => ({
   surface: { bottom: 0, left: 0, position: 'absolute', right: 0, top: 0 },
   overlay: {
     flex: 1,
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.md,
     paddingVertical: COMPACT_SPACING,
     pointerEvents: 'box-none',
   },
-  header: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   popup: { flexShrink: 1, marginTop: COMPACT_SPACING },
-  footer: { padding: spacing.md, paddingTop: 0 },
+  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
 }));

@@ -70,8 +70,8 @@ export function ReplayPlayer({ track, points, notices }: ReplayPlayerProps): Rea
     <TrackMap
       path={path}
       fullPath={replay.path}
-      header={notices}
-      footer={
+      notices={notices}
+      card={
         <Card>
           <Column gap={COMPACT_SPACING}>
             <Row align="flex-start">

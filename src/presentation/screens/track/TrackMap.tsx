@@ -17,8 +17,8 @@ interface TrackMapProps {
   path: TrackPath;
   /** In a replay, the whole track. It is drawn faintly, and the camera frames it. */
   fullPath?: TrackPath;
-  header: ReactNode;
-  footer: ReactNode;
+  notices: ReactNode;
+  card: ReactNode;
 }
 
 function convertToMapPaths(path: TrackPath | undefined, name: string, color: string): MapPath[] {
@@ -28,7 +28,7 @@ function convertToMapPaths(path: TrackPath | undefined, name: string, color: str
 }
 
 /** A path among the user's sites. */
-export function TrackMap({ path, fullPath, header, footer }: TrackMapProps): ReactNode {
+export function TrackMap({ path, fullPath, notices, card }: TrackMapProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const navigation = useStackNavigation();
@@ -69,8 +69,7 @@ export function TrackMap({ path, fullPath, header, footer }: TrackMapProps): Rea
         ...convertToMapPaths(fullPath, 'full', theme.fieldBorder),
         ...convertToMapPaths(path, 'travelled', theme.tones.primary.graphic),
       ]}
-      header={header}
-      footer={footer}
+      footer={<>{notices}{card}</>}
     />
   );
 }

@@ -65,8 +65,8 @@ export function TrackScreen(): ReactNode {
         // A new recording resets the camera, so that it follows the path.
         key={recording?.id}
         path={recording?.path ?? EMPTY_PATH}
-        header={<RecorderNotices />}
-        footer={recording ? <RecordingCard recording={recording} /> : <StartCard start={start} />}
+        notices={<RecorderNotices />}
+        card={recording ? <RecordingCard recording={recording} /> : <StartCard start={start} />}
       />
       {start.blockReason === 'batteryWarning' && (
         <BatterySheet onConfirm={start.acceptBatteryWarning} onClose={start.dismissBlockReason} />
