@@ -146,7 +146,7 @@ export const admin = defineResource({
       time_zone: '决定报表中日和月的划分，例如 Asia/Shanghai。',
     },
     announcement: {
-      audience: '所有启用的用户都会收到，发送后不能修改或撤回。',
+      audience: '所有用户都会收到，发送后不能修改或撤回。',
       heading: '标题',
       headingPlaceholder: '例如：汛期巡检安排',
       bodyPlaceholder: '需要大家了解或执行的事项',

@@ -25,7 +25,7 @@ export const documents = defineResource({
       category: 'Category',
       site: 'Site',
       allSitesHint: 'Every user can read it.',
-      oneSiteHint: "Only this site’s operators and admins can read it.",
+      oneSiteHint: 'Only this site’s operators and admins can read it.',
     },
     upload: {
       title: 'Upload document',
@@ -38,7 +38,7 @@ export const documents = defineResource({
       uploadedBy: 'Uploaded by {{name}} on {{day}}',
       delete: 'Delete document',
       deleteConsequence: 'The file is deleted from the server and cannot be restored.',
-      copiesConsequence: "Copies on users’ phones are removed when they next open Documents online.",
+      copiesConsequence: 'Copies on users’ phones are removed when they next open Documents online.',
     },
     viewer: {
       zoomIn: 'Zoom in',

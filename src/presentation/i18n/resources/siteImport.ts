@@ -5,8 +5,7 @@ export const siteImport = defineResource({
     title: 'Import sites',
     template: {
       title: 'Start from the template',
-      description:
-        'Fill it in with Excel or WPS, one row for each device or point.',
+      description: 'Fill it in with Excel or WPS, one row for each device or point.',
       share: 'Share template',
       fileName: 'Site import template.xlsx',
     },

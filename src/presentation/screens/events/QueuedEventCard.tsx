@@ -30,7 +30,7 @@ export function QueuedEventCard({ event, group, hasSiteName }: QueuedEventCardPr
     <EventCard
       content={content}
       subtitle={time}
-siteName={hasSiteName ? event.siteName : undefined}
+      siteName={hasSiteName ? event.siteName : undefined}
       trailing={<UploadStatusPill group={group} />}
     >
       <UploadControls group={group} onEdit={openForm} />

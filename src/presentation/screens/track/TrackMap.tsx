@@ -69,7 +69,12 @@ export function TrackMap({ path, fullPath, notices, card }: TrackMapProps): Reac
         ...convertToMapPaths(fullPath, 'full', theme.fieldBorder),
         ...convertToMapPaths(path, 'travelled', theme.tones.primary.graphic),
       ]}
-      footer={<>{notices}{card}</>}
+      footer={
+        <>
+          {notices}
+          {card}
+        </>
+      }
     />
   );
 }
