@@ -1,12 +1,14 @@
 """Support for set-based statements that take one array parameter per column."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from functools import cache
 from operator import attrgetter
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import TextClause
+from sqlalchemy import ARRAY, ColumnElement, TextClause, any_, literal
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 
 def transpose_records(records: Collection[object], *attribute_names: str) -> dict[str, list[Any]]:
@@ -25,3 +27,8 @@ async def execute_for_records(
 @cache
 def get_parameter_names(statement: TextClause) -> list[str]:
     return list(statement.compile().params)
+
+
+def is_id_in(column: InstrumentedAttribute[UUID], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    """Bind `ids` as one array. IN takes a parameter per ID, and a statement can have only 32,767."""
+    return column == any_(literal(ids, ARRAY(column.type)))

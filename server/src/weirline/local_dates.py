@@ -7,16 +7,9 @@ from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator
 
-from weirline.errors import InvalidValueError
-from weirline.schemas import YEAR_OUT_OF_RANGE
+from weirline.schemas import check_year
 
 ONE_DAY = timedelta(days=1)
-
-
-def check_year(day: date) -> date:
-    if not 2000 <= day.year < 2200:
-        raise InvalidValueError(YEAR_OUT_OF_RANGE)
-    return day
 
 
 LocalDate = Annotated[date, AfterValidator(check_year)]

@@ -1,7 +1,7 @@
 """The base model and field types that all request and response schemas share."""
 
 import unicodedata
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated, Any
 
 from fastapi.exceptions import RequestValidationError
@@ -21,6 +21,7 @@ from weirline.errors import InvalidValueError
 from weirline.localization import LocalizedText
 
 MAX_MAGNITUDE = 1e15
+MAX_NOTE_LENGTH = 2000
 
 CONTAINS_NUL = LocalizedText(en="Remove the invisible control character.", zh="请删除不可见的控制字符。")
 CONTAINS_LINE_BREAK = LocalizedText(en="Use a single line.", zh="请勿换行。")
@@ -66,18 +67,29 @@ def reject_boolean(value: object) -> object:
     return value
 
 
-def convert_to_utc(time: datetime) -> datetime:
-    if not 2000 <= time.year < 2200:
+def convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
+def check_year(day: date) -> date:
+    if not 2000 <= day.year < 2200:
         raise InvalidValueError(YEAR_OUT_OF_RANGE)
+    return day
+
+
+def convert_to_utc(time: datetime) -> datetime:
+    check_year(time)
     return time.astimezone(UTC)
 
 
+BlankAsNone = BeforeValidator(convert_blank_to_none)
 NotBoolean = BeforeValidator(reject_boolean)
 WithoutNul = AfterValidator(reject_nul)
 SingleLine = AfterValidator(reject_line_breaks)
 
 Name = Annotated[str, Field(min_length=1, max_length=100), WithoutNul, SingleLine]
-Note = Annotated[str, Field(max_length=2000), WithoutNul]
+Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), WithoutNul]
+RequiredNote = Annotated[str, Field(min_length=1, max_length=MAX_NOTE_LENGTH), WithoutNul]
 Unit = Annotated[str, Field(max_length=20), WithoutNul, SingleLine]
 # Normalization can change the length, so it runs before the length check.
 Code = Annotated[
@@ -89,13 +101,18 @@ Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False), NotBoo
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 
 
+def get_field_values(record: object, schema: type[ApiModel]) -> dict[str, Any]:
+    """Return the attributes of `record` that `schema` has fields for."""
+    return {name: getattr(record, name) for name in schema.model_fields}
+
+
 def apply_patch(record: object, patch: ApiModel, full_schema: type[ApiModel]) -> dict[str, Any]:
     """Assign the fields that `patch` sets to `record`, and return those that changed.
 
     The merged record must satisfy `full_schema`, so required fields and cross-field rules are
     declared once for create and update.
     """
-    current_values = {name: getattr(record, name) for name in full_schema.model_fields}
+    current_values = get_field_values(record, full_schema)
     merged_values = current_values | {name: getattr(patch, name) for name in patch.model_fields_set}
     try:
         merged = full_schema.model_validate({to_camel(name): value for name, value in merged_values.items()})

@@ -41,13 +41,13 @@ def outsider(operator, station):
 
 @pytest.fixture
 def send_cases(cases, records):
-    async def send(client, *access_kinds):
+    async def send_requests(client, *access_kinds):
         """Return the response to each case of `access_kinds`, by the case's name."""
         return {
             case.name: await case.send(client, records.ids) for case in cases if case.access in access_kinds
         }
 
-    return send
+    return send_requests
 
 
 def assert_all_statuses(responses, expected_status):

@@ -23,19 +23,19 @@ async def user(factory):
 def request_code(anonymous, mails):
     """Request a code and return the one in the newest mail."""
 
-    async def request(identifier=EMAIL):
+    async def send_code_request(identifier=EMAIL):
         await anonymous.fetch_json("POST", "/auth/code", {"identifier": identifier})
         return re.search(r"(?<!\d)\d{6}(?!\d)", mails[-1].body)[0]
 
-    return request
+    return send_code_request
 
 
 @pytest.fixture
 def verify_code(anonymous):
-    def verify(code, identifier=EMAIL):
+    def send_verification(code, identifier=EMAIL):
         return anonymous.post("/auth/verify", json={"identifier": identifier, "code": code})
 
-    return verify
+    return send_verification
 
 
 async def test_mailed_code_returns_working_token(factory, user, request_code, verify_code):

@@ -23,12 +23,12 @@ def run_cli(context):
         "MAIL_FROM": "noreply@example.com",
     }
 
-    def run(*arguments, **overrides):
+    def run_command(*arguments, **overrides):
         return asyncio.to_thread(
             CliRunner().invoke, cli, arguments, env=environment | overrides, catch_exceptions=False
         )
 
-    return run
+    return run_command
 
 
 @pytest.fixture(autouse=True)

@@ -16,7 +16,7 @@ def measure_runtime(context, station):
     start_at = context.clock.get_time() - 200 * MINUTE
     device_id = UUID(station.device_id)
 
-    async def measure(state_by_minute):
+    async def compute_totals(state_by_minute):
         await station.send_reports(
             [
                 build_state_report(start_at + minute * MINUTE, state)
@@ -29,7 +29,7 @@ def measure_runtime(context, station):
             )
         return runtimes[device_id].runtime_s / 60, runtimes[device_id].start_count
 
-    return measure
+    return compute_totals
 
 
 async def test_device_without_reports_has_no_runtime(measure_runtime):

@@ -12,6 +12,7 @@ from weirline.alarms.queries import IS_OPEN, SELECT_ALARM_RESPONSES, get_alarm, 
 from weirline.alarms.schemas import AlarmResponse, BulkAcknowledgeResponse
 from weirline.errors import ApiError, ErrorType
 from weirline.realtime.changes import publish_change
+from weirline.sites.access import lock_sites
 from weirline.sites.models import Site
 from weirline.users.models import User
 
@@ -27,7 +28,7 @@ NOT_ACKNOWLEDGED = ErrorType(
 async def lock_open_alarm(session: AsyncSession, user: User, alarm_id: UUID) -> AlarmResponse:
     """Take the lock of the alarm's site, and return the alarm as it is under that lock."""
     site_id = (await get_alarm(session, user, alarm_id)).site_id
-    await session.execute(select(Site.id).filter_by(id=site_id).with_for_update(key_share=True))
+    await lock_sites(session, Site.id == site_id)
     alarm = await get_alarm(session, user, alarm_id)
     if alarm.status == "closed":
         raise ApiError(ALREADY_CLOSED)
@@ -71,13 +72,7 @@ async def acknowledge_alarms(
     session: AsyncSession, user: User, alarm_ids: set[UUID], now: datetime
 ) -> BulkAcknowledgeResponse:
     is_requested = Alarm.id.in_(alarm_ids) & is_alarm_visible(user)
-    # Ingestion also locks sites in ID order, so the two cannot deadlock.
-    await session.execute(
-        select(Site.id)
-        .where(Site.id.in_(select(Alarm.site_id).where(is_requested)))
-        .order_by(Site.id)
-        .with_for_update(key_share=True)
-    )
+    await lock_sites(session, Site.id.in_(select(Alarm.site_id).where(is_requested)))
     rows = (await session.execute(SELECT_ALARM_RESPONSES.where(is_requested).order_by(Alarm.start_at))).all()
     active_ids = [row.id for row in rows if row.status == "active"]
     await record_acknowledgments(session, user, active_ids, now)

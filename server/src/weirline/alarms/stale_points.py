@@ -13,6 +13,7 @@ from weirline.context import AppContext
 from weirline.points.models import Point
 from weirline.points.service import STALE_AT
 from weirline.settings.service import get_settings
+from weirline.sites.access import lock_sites
 from weirline.sites.models import Site
 
 # A gateway can spread its points over several reports. When it stops, the points of the earlier
@@ -56,9 +57,7 @@ async def open_stale_alarms(context: AppContext, session: AsyncSession) -> None:
     site_ids = set(await session.scalars(statement))
     if not site_ids:
         return
-    await session.execute(
-        select(Site.id).where(Site.id.in_(site_ids)).order_by(Site.id).with_for_update(key_share=True)
-    )
+    await lock_sites(session, Site.id.in_(site_ids))
     changes = AlarmChanges()
     # The query runs again under the site locks, so a concurrent reading wins.
     for site_id, point_id, start_at in await session.execute(statement.where(Site.id.in_(site_ids))):

@@ -1,15 +1,12 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
-
 from weirline.messages.models import LinkType
-from weirline.schemas import ApiModel, Name, WithoutNul
+from weirline.schemas import ApiModel, Name, RequiredNote
 
 
 class AnnouncementCreate(ApiModel):
     title: Name
-    body: Annotated[str, Field(min_length=1, max_length=2000), WithoutNul]
+    body: RequiredNote
     link_type: LinkType | None = None
     link_id: UUID | None = None
 

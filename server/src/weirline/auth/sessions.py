@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.auth.models import AuthSession
@@ -30,6 +30,11 @@ async def create_token(session: AsyncSession, secret_key: SecretStr, user: User,
     return jwt.encode({"sid": str(auth_session.id)}, load_jwt_key(secret_key), JWT_ALGORITHM)
 
 
+def is_session_valid(now: datetime) -> ColumnElement[bool]:
+    """The condition on AuthSession joined with its User."""
+    return (AuthSession.last_used_at > now - IDLE_LIFETIME) & User.active
+
+
 async def authenticate_token(
     session: AsyncSession, secret_key: SecretStr, token: str, now: datetime
 ) -> tuple[AuthSession, User]:
@@ -40,9 +45,7 @@ async def authenticate_token(
     result = await session.execute(
         select(AuthSession, User)
         .join(User)
-        .where(
-            AuthSession.id == UUID(claims["sid"]), AuthSession.last_used_at > now - IDLE_LIFETIME, User.active
-        )
+        .where(AuthSession.id == UUID(claims["sid"]), is_session_valid(now))
     )
     row = result.one_or_none()
     if row is None:

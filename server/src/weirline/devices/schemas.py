@@ -1,11 +1,10 @@
 from datetime import date, datetime
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from weirline.devices.models import DeviceKind, DeviceState
-from weirline.schemas import ApiModel, Code, Name, Number, Unit, WithoutNul
+from weirline.schemas import ApiModel, Code, Name, Number, RequiredNote, Unit
 
 
 class DeviceCreate(ApiModel):
@@ -29,7 +28,7 @@ class DeviceUpdate(ApiModel):
 
 
 class LockoutRequest(ApiModel):
-    reason: Annotated[str, Field(min_length=1, max_length=2000), WithoutNul]
+    reason: RequiredNote
 
 
 class LockoutResponse(ApiModel):

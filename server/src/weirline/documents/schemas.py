@@ -3,19 +3,19 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import BeforeValidator, Field, computed_field
+from pydantic import Field, computed_field
 
 from weirline.documents.content import EXTENSION_BY_MIME
 from weirline.documents.models import DocumentMime
 from weirline.downloads import create_safe_file_name
-from weirline.schemas import ApiModel, Name
+from weirline.schemas import ApiModel, BlankAsNone, Name
 
 
 class DocumentFields(ApiModel):
     title: Name
     category: Name = Field(description="The app translates manuals, process_drawings and regulations.")
     # A form sends an unset field as an empty string.
-    site_id: Annotated[UUID | None, BeforeValidator(lambda value: None if value == "" else value)] = None
+    site_id: Annotated[UUID | None, BlankAsNone] = None
 
 
 class DocumentUpload(DocumentFields):

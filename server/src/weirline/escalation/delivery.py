@@ -13,9 +13,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from weirline.alarms.models import Alarm
 from weirline.alarms.queries import LEVEL_RANK, SELECT_ALARM_RESPONSES
 from weirline.alarms.schemas import AlarmResponse
+from weirline.bulk import is_id_in
 from weirline.context import AppContext
 from weirline.escalation.models import AlarmMail, MailDelivery
-from weirline.escalation.outbox import IS_PENDING, IS_STILL_NEEDED, is_id_in
+from weirline.escalation.outbox import IS_PENDING, IS_STILL_NEEDED
 from weirline.escalation.rendering import render_digest, render_test_mail
 from weirline.mail import Mail, MailDeliveryError, MailSender
 from weirline.realtime.changes import publish_change

@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, delete, exists, func, literal, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import ColumnElement, delete, exists, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute, aliased
+from sqlalchemy.orm import aliased
 
 from weirline.alarms.models import Alarm
 from weirline.alarms.queries import IS_OPEN
+from weirline.bulk import is_id_in
 from weirline.escalation.models import AlarmEscalation, AlarmMail, MailReason
 from weirline.realtime.changes import publish_change
 from weirline.sites.models import Assignment
@@ -55,11 +56,6 @@ IS_STILL_NEEDED = (
     & (IS_ASSIGNED | IS_ADMIN)
     & or_(IS_UNACKNOWLEDGED, (AlarmMail.reason == "critical") & IS_UNHANDLED_CRITICAL)
 )
-
-
-def is_id_in(column: InstrumentedAttribute[UUID], ids: Sequence[UUID]) -> ColumnElement[bool]:
-    """Bind `ids` as one array. IN takes a parameter per ID, and a statement can have only 32,767."""
-    return column == any_(literal(ids, ARRAY(column.type)))
 
 
 def was_queued(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:

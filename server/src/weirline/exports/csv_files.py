@@ -1,5 +1,6 @@
 """Streams CSV files that Excel opens correctly in any locale."""
 
+import asyncio
 import codecs
 import csv
 import io
@@ -7,10 +8,10 @@ import re
 from collections.abc import AsyncIterator, Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select, SQLColumnExpression
 
@@ -38,13 +39,19 @@ class CsvTable:
     build_cells: Callable[[Row[*tuple[Any, ...]]], Sequence[Cell]]
 
 
+# Every row repeats the names and the unit.
+@lru_cache(maxsize=1024)
+def escape_formula(text: str) -> str:
+    return f"'{text}" if FORMULA_START.match(text) else text
+
+
 def format_cell(cell: Cell, time_zone: ZoneInfo) -> str:
     if cell is None:
         return ""
     if isinstance(cell, str):
-        return f"'{cell}" if FORMULA_START.match(cell) else cell
+        return escape_formula(cell)
     if isinstance(cell, datetime):
-        return cell.astimezone(time_zone).replace(tzinfo=None).isoformat(" ", "seconds")
+        return cell.astimezone(time_zone).isoformat(" ", "seconds")[: len("YYYY-MM-DD hh:mm:ss")]
     return format_number(cell)
 
 
@@ -70,6 +77,6 @@ async def generate_csv(
                 table.sort_key,
                 descending=table.descending,
             )
-        yield await run_in_threadpool(encode_rows, map(table.build_cells, rows), time_zone)
+        yield await asyncio.to_thread(encode_rows, map(table.build_cells, rows), time_zone)
         if cursor is None:
             return

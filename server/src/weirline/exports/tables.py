@@ -46,12 +46,19 @@ ALARM_HEADER = (
 def define_reading_table(
     site_name: str, point: Point, period: Period, language: Language, time_zone: ZoneInfo
 ) -> CsvTable:
+    # ORM and Row attribute access is slow, and an export has up to millions of rows.
+    point_name, unit = point.name, point.unit
+
+    def build_cells(reading: Row[*tuple[Any, ...]]) -> list[Cell]:
+        at, value, *_ = reading
+        return [site_name, point_name, at, value, unit]
+
     return CsvTable(
         header=[title.render(language, time_zone=time_zone.key) for title in READING_HEADER],
         statement=select_readings(point, period.start_at, period.end_at - timedelta.resolution),
         sort_key=[Reading.at],
         descending=False,
-        build_cells=lambda reading: (site_name, point.name, reading.at, reading.value, point.unit),
+        build_cells=build_cells,
     )
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.auth.models import AuthSession
-from weirline.auth.sessions import IDLE_LIFETIME
+from weirline.auth.sessions import is_session_valid
 from weirline.realtime.client import CLOSE_UNAUTHENTICATED, RESYNC_FRAME, Access, RealtimeClient
 from weirline.sites.models import Assignment
 from weirline.users.models import User
@@ -22,8 +22,7 @@ async def refresh_access(session: AsyncSession, clients: Collection[RealtimeClie
         .join(User)
         .where(
             AuthSession.id.in_({client.auth_session_id for client in clients}),
-            AuthSession.last_used_at > now - IDLE_LIFETIME,
-            User.active,
+            is_session_valid(now),
         )
     )
     users_by_session_id = {row.id: row.User for row in user_rows}

@@ -16,7 +16,7 @@ UNKNOWN_TIME_ZONE = LocalizedText(
 
 @cache
 def get_time_zones_by_lower_case_name() -> dict[str, str]:
-    # "localtime" and "Factory" are files of the tz database that name no place.
+    # "localtime" and "Factory" are files of the tz database that name no region.
     return {name.lower(): name for name in available_timezones() - {"localtime", "Factory"}}
 
 

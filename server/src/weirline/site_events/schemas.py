@@ -5,18 +5,17 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from weirline.photos.schemas import PhotoUrl
-from weirline.schemas import ApiModel, Timestamp, WithoutNul
+from weirline.schemas import ApiModel, RequiredNote, Timestamp
 from weirline.site_events.models import EventType
 
 MAX_PHOTO_COUNT = 3
 
-EventNote = Annotated[str, Field(min_length=1, max_length=2000), WithoutNul]
 PhotoUrls = Annotated[list[PhotoUrl], Field(max_length=MAX_PHOTO_COUNT)]
 
 
 class EventContent(ApiModel):
     type: EventType
-    note: EventNote
+    note: RequiredNote
 
 
 class EventCreate(EventContent):
@@ -29,7 +28,7 @@ class EventCreate(EventContent):
 
 class EventUpdate(ApiModel):
     type: EventType | None = None
-    note: EventNote | None = None
+    note: RequiredNote | None = None
     photo_urls: PhotoUrls | None = None
 
 

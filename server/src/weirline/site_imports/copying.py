@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -8,7 +7,7 @@ from weirline.devices.models import Device
 from weirline.devices.schemas import DeviceCreate
 from weirline.points.models import Point
 from weirline.points.schemas import PointCreate
-from weirline.schemas import ApiModel
+from weirline.schemas import get_field_values
 from weirline.site_imports.schemas import SiteCopy
 from weirline.sites.access import get_site
 from weirline.sites.models import Site
@@ -17,26 +16,22 @@ from weirline.sites.service import create_site
 from weirline.users.models import User
 
 
-def get_configuration(record: object, schema: type[ApiModel]) -> dict[str, Any]:
-    """Return the fields that an admin enters, which excludes state, history and credentials."""
-    return {name: getattr(record, name) for name in schema.model_fields}
-
-
 async def copy_site(session: AsyncSession, admin: User, source_id: UUID, fields: SiteCopy) -> Site:
+    """Copy the fields of the Create schemas, which exclude state, history and credentials."""
     source = await get_site(session, admin, source_id, lock=True)
-    site = await create_site(session, SiteCreate(**get_configuration(source, SiteCreate) | dict(fields)))
+    site = await create_site(session, SiteCreate(**get_field_values(source, SiteCreate) | dict(fields)))
 
     devices = select(Device).filter_by(site_id=source.id, archived_at=None).order_by(Device.creation_index)
     copied_device_ids: dict[UUID | None, UUID] = {}
     for device in (await session.scalars(devices)).all():
         copied_device_ids[device.id] = uuid4()
-        values = get_configuration(device, DeviceCreate)
+        values = get_field_values(device, DeviceCreate)
         session.add(Device(id=copied_device_ids[device.id], site_id=site.id, **values))
     await session.flush()
 
     points = select(Point).filter_by(site_id=source.id, archived_at=None).order_by(Point.series_id)
     for point in (await session.scalars(points)).all():
-        values = get_configuration(point, PointCreate) | {"device_id": copied_device_ids.get(point.device_id)}
+        values = get_field_values(point, PointCreate) | {"device_id": copied_device_ids.get(point.device_id)}
         session.add(Point(site_id=site.id, **values))
     await session.flush()
     return site

@@ -17,7 +17,7 @@ from weirline.points.models import Point
 from weirline.points.schemas import PointCreate
 from weirline.points.service import ERROR_BY_CONSTRAINT as POINT_ERRORS
 from weirline.points.service import UNIT_LOCKED
-from weirline.schemas import ApiModel
+from weirline.schemas import ApiModel, get_field_values
 from weirline.site_imports import messages
 from weirline.site_imports.columns import COLUMN_BY_FIELD, SITE_NAME, RecordType
 from weirline.site_imports.drafts import Draft, ErrorList, SiteDraft, get_site_key
@@ -80,9 +80,7 @@ def plan_record(
         )
 
     schema = SCHEMAS[draft.record_type]
-    stored_values = (
-        {name: getattr(stored_record, name) for name in schema.model_fields} if stored_record else {}
-    )
+    stored_values = get_field_values(stored_record, schema) if stored_record else {}
     values = {}
     try:
         fields = schema.model_validate(stored_values | draft.values | overrides)

@@ -15,7 +15,7 @@ from weirline.sites.queries import build_site_detail
 from weirline.sites.schemas import SiteDetailResponse
 from weirline.uploads import AdminUploadRoute
 
-router = APIRouter(tags=["site imports"], route_class=AdminUploadRoute)
+router = APIRouter(tags=["site_imports"], route_class=AdminUploadRoute)
 
 
 async def read_uploaded_table(file: UploadFile) -> Table:

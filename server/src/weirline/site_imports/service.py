@@ -2,9 +2,10 @@ import asyncio
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from weirline.bulk import is_id_in
 from weirline.devices.models import Device
 from weirline.errors import ApiError
 from weirline.localization import Language
@@ -31,11 +32,11 @@ async def load_stored_records(
         # Site names are not unique in the database, so only this lock keeps two imports from duplicating one.
         await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(IMPORT_LOCK_NAME, 0))))
     names = await session.execute(select(Site.id, Site.name).filter_by(archived_at=None))
-    ids = any_(literal([site_id for site_id, name in names if get_site_key(name) in site_keys], ARRAY(Uuid)))
+    site_ids = [site_id for site_id, name in names if get_site_key(name) in site_keys]
     # Ingestion locks sites in the same order.
-    sites = select(Site).where(Site.id == ids, Site.archived_at.is_(None)).order_by(Site.id)
-    devices = select(Device).where(Device.site_id == ids, Device.archived_at.is_(None))
-    points = select(Point).where(Point.site_id == ids, Point.archived_at.is_(None))
+    sites = select(Site).where(is_id_in(Site.id, site_ids), Site.archived_at.is_(None)).order_by(Site.id)
+    devices = select(Device).where(is_id_in(Device.site_id, site_ids), Device.archived_at.is_(None))
+    points = select(Point).where(is_id_in(Point.site_id, site_ids), Point.archived_at.is_(None))
     return StoredRecords(
         sites=(await session.scalars(sites.with_for_update(key_share=True) if lock else sites)).all(),
         devices=(await session.scalars(devices)).all(),

@@ -44,7 +44,7 @@ Sheet = dict[int, list[str]]
 
 def collect_rows(numbered_rows: Iterable[tuple[int, list[str]]]) -> Sheet:
     rows = ((number, cells) for number, cells in numbered_rows if any(cell.strip() for cell in cells))
-    # The surplus lets the caller detect that the limit is exceeded.
+    # The extra row lets the caller detect that the limit is exceeded.
     return dict(islice(rows, MAX_ROW_COUNT + MAX_HEADER_ROW_COUNT + 1))
 
 

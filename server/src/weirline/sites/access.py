@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.errors import ApiError, ErrorType
@@ -40,3 +40,8 @@ async def get_site(session: AsyncSession, user: User, site_id: UUID, *, lock: bo
     if site is None:
         raise ApiError(SITE_NOT_FOUND)
     return site
+
+
+async def lock_sites(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Lock the matching sites in ID order. Ingestion uses the same order, so the two cannot deadlock."""
+    await session.execute(select(Site.id).where(condition).order_by(Site.id).with_for_update(key_share=True))

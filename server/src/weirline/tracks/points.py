@@ -49,7 +49,7 @@ async def fetch_surrounding_positions(
 async def store_points(session: AsyncSession, track: Track, points: Sequence[TrackPointRecord]) -> int:
     """Store the `points` with a new timestamp and return their count.
 
-    Only the stretch that they fall into is measured again, so the cost does not grow with the track.
+    Only the segment that they fall into is measured again, so the cost does not grow with the track.
     """
     # Reversed, so that the first of several points with one timestamp wins.
     point_by_time = {point.at: point for point in reversed(points)}

@@ -20,9 +20,9 @@ router = APIRouter(prefix="/tracks", tags=["tracks"])
 
 
 @router.post("", status_code=201)
-async def create_track(session: Session, user: CurrentUser, now: Now, request: TrackCreate) -> TrackResponse:
+async def create_track(session: Session, user: CurrentUser, now: Now, body: TrackCreate) -> TrackResponse:
     """Start a track. A repeated `id` returns the same track."""
-    return TrackResponse.model_validate(await service.create_track(session, user, request, now))
+    return TrackResponse.model_validate(await service.create_track(session, user, body, now))
 
 
 @router.get("")
@@ -60,8 +60,8 @@ async def list_track_points(
 
 @router.post("/{track_id}/finish")
 async def finish_track(
-    session: Session, user: CurrentUser, track_id: UUID, request: TrackFinish
+    session: Session, user: CurrentUser, track_id: UUID, body: TrackFinish
 ) -> TrackResponse:
     track = await service.lock_own_track(session, user, track_id)
-    service.stop_track(track, request.end_at)
+    service.stop_track(track, body.end_at)
     return TrackResponse.model_validate(track)

@@ -79,19 +79,19 @@ def end_track(track: Track, end_at: datetime, reason: EndReason) -> None:
     track.end_reason = "time_limit" if track.end_at == track.latest_end_at else reason
 
 
-async def create_track(session: AsyncSession, user: User, request: TrackCreate, now: datetime) -> Track:
-    """Return the track with `request.id`, creating it if needed. Of two recording tracks the earlier ends."""
+async def create_track(session: AsyncSession, user: User, fields: TrackCreate, now: datetime) -> Track:
+    """Return the track with `fields.id`, creating it if needed. Of two recording tracks the earlier ends."""
     # The lock serializes one user's requests even when there is no track row to lock yet.
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"create_track {user.id}"))))
-    existing_track = await session.get(Track, request.id)
+    existing_track = await session.get(Track, fields.id)
     if existing_track is not None:
         if existing_track.user_id != user.id:
             raise ApiError(NOT_FOUND)
         return existing_track
-    if request.start_at > now + MAX_CLOCK_OFFSET:
+    if fields.start_at > now + MAX_CLOCK_OFFSET:
         raise ApiError(START_IN_FUTURE)
 
-    track = Track(id=request.id, user_id=user.id, start_at=request.start_at, end_at=None, end_reason=None)
+    track = Track(id=fields.id, user_id=user.id, start_at=fields.start_at, end_at=None, end_reason=None)
     recording_track = await lock_recording_track(session, user.id)
     if recording_track is not None:
         earlier_track, later_track = sorted([recording_track, track], key=lambda item: item.start_at)

@@ -1,20 +1,15 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field
+from pydantic import Field
 
 from weirline.auth.identifiers import Email, Phone
 from weirline.localization import Language
-from weirline.schemas import ApiModel, Name, WithoutNul
+from weirline.schemas import ApiModel, BlankAsNone, Name, WithoutNul
 from weirline.users.models import Role
 
-
-def convert_blank_to_none(value: object) -> object:
-    return None if isinstance(value, str) and not value.strip() else value
-
-
-OptionalEmail = Annotated[Email | None, BeforeValidator(convert_blank_to_none)]
-OptionalPhone = Annotated[Phone | None, BeforeValidator(convert_blank_to_none)]
+OptionalEmail = Annotated[Email | None, BlankAsNone]
+OptionalPhone = Annotated[Phone | None, BlankAsNone]
 PushToken = Annotated[str, Field(max_length=500), WithoutNul]
 
 
