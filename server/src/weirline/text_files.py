@@ -13,9 +13,11 @@ WESTERN_RUN = re.compile(
     r"(?<=[A-Za-z])(?:[À-ÿ]{2}|[^\x00-\x7f])(?![^\x00-\x7f])"
     r"|(?<![^\x00-\x7f])(?:[À-ÿ]{2}|[^\x00-\x7f])(?=[A-Za-z])"
 )
-# The byte sequences of each encoding's punctuation and frequently used characters.
+# Phonetic letters, combining marks and historic letters.
+RARE_LETTER = re.compile(r"[\u0180-\u036f\u0460-\u05cf]")
+# The byte sequences of each encoding's symbols and frequently used characters.
 COMMON_CHARACTER_BY_ENCODING = {
-    "gb18030": re.compile(rb"[\xa1-\xa3\xb0-\xf7][\xa1-\xfe]"),
+    "gb18030": re.compile(rb"[\xa1-\xa3\xa6\xa9\xb0-\xf7][\xa1-\xfe]"),
     "cp950": re.compile(rb"[\xa1-\xc6]."),
 }
 
@@ -50,13 +52,26 @@ def is_likely_windows_1252(sample: bytes) -> bool:
     return len(WESTERN_RUN.findall(text)) > len(NON_ASCII_RUN.findall(text)) / 2
 
 
+def extract_sample(text: str) -> str:
+    """Return up to SAMPLE_LENGTH characters, from the one before the first non-ASCII character."""
+    first_run = NON_ASCII_RUN.search(text)
+    start = max(0, first_run.start() - 1) if first_run else 0
+    return text[start : start + SAMPLE_LENGTH]
+
+
+def decode_utf8(content: bytes) -> str | None:
+    """Return None also for a few GB18030 characters whose bytes are valid UTF-8 for rare letters."""
+    text = decode_if_valid(content, "utf-8")
+    sample = extract_sample(text or "")
+    non_ascii_text = "".join(NON_ASCII_RUN.findall(sample))
+    is_all_gb18030 = 2 * count_common_characters(sample.encode(), "gb18030") == len(non_ascii_text.encode())
+    return None if is_all_gb18030 and RARE_LETTER.search(sample) else text
+
+
 def decode_gb18030(content: bytes) -> str | None:
     """Return None also for Big5 and Windows-1252, whose bytes are often valid GB18030 with other text."""
     text = decode_if_valid(content, "gb18030")
-    if text is None or (first_run := NON_ASCII_RUN.search(text)) is None:
-        return text
-    start = max(0, first_run.start() - 1)
-    sample = text[start : start + SAMPLE_LENGTH].encode("gb18030")
+    sample = extract_sample(text or "").encode("gb18030")
     return None if is_likely_big5(sample) or is_likely_windows_1252(sample) else text
 
 
@@ -67,7 +82,7 @@ def decode_text(content: bytes) -> str | None:
     """
     if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
         text = decode_if_valid(content, "utf-16")
-    elif (text := decode_if_valid(content, "utf-8")) is None:
+    elif (text := decode_utf8(content)) is None:
         text = decode_gb18030(content)
     if BINARY_CHARACTER.search(content.decode("latin-1") if text is None else text):
         return None

@@ -80,6 +80,9 @@ async def test_a_download_is_an_attachment_with_a_safe_name(admin):
         "=" * 200 + "\n|泵|",
         "大垟 pump",
         "At 20°C",
+        "停止",
+        "水位 high",
+        "5 μg, 20 Ω",
         "提升泵檢修規程：先斷電，再掛牌。",
     ],
 )
