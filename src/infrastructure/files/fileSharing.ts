@@ -6,7 +6,7 @@ import { fileStorage } from './fileStorage';
 export const fileSharing: FileSharing = {
   async shareFile({ path, fileName, mimeType }) {
     // Android shares only from the cache directory, and the receiving app shows the file's own name.
-    const sharedPath = `${CACHE_DIRECTORY}/shared/${fileName.replace(/[/\\#?%:]/g, '_')}`;
+    const sharedPath = `${CACHE_DIRECTORY}/sharing/${fileName.replace(/[/\\#?%:]/g, '_')}`;
     await fileStorage.copyFile(path, sharedPath);
     await Share.open({ url: await fileStorage.getUri(sharedPath), type: mimeType, failOnCancel: false });
   },

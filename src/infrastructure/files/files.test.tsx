@@ -89,7 +89,7 @@ test('a file is shared from the cache directory under its own name', async () =>
   });
 
   expect(Share.open).toHaveBeenCalledWith({
-    url: 'file:///container/Caches/cache/shared/A_O%201.pdf',
+    url: 'file:///container/Caches/cache/sharing/A_O%201.pdf',
     type: 'application/pdf',
     failOnCancel: false,
   });

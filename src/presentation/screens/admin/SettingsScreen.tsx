@@ -14,8 +14,8 @@ import {
   MAX_EMAIL_LENGTH,
   MAX_PHONE_LENGTH,
 } from '../../formSchemas';
-import { RecordLoader } from './shared/RecordLoader';
-import { useRecordForm } from './shared/useRecordForm';
+import { RecordLoader } from './common/RecordLoader';
+import { useRecordForm } from './common/useRecordForm';
 
 const MINUTES_RULE = { min: 1, max: 1440, isInteger: true };
 const COMMAND_TIMEOUT_RULE = { min: 5, max: 600, isInteger: true };

@@ -19,7 +19,7 @@ import { SearchField } from '../../components/SearchField';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { ScreenProps } from '../../navigation/types';
-import { NoMatchState } from '../admin/shared/NoMatchState';
+import { NoMatchState } from '../admin/common/NoMatchState';
 import { describeCategory, listCategoryChoices } from './appearance';
 import { CategoryChips } from './CategoryChips';
 import { DocumentCard } from './DocumentCard';

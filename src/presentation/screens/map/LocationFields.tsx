@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import { createNumberSchema, createTextSchema } from '../../formSchemas';
 import { spacing } from '../../theme/tokens';
-import { FieldPair } from '../admin/shared/FieldPair';
+import { FieldPair } from '../admin/common/FieldPair';
 import { LocationPicker } from './LocationPicker';
 
 const MAX_ADDRESS_LENGTH = 200;

@@ -12,7 +12,7 @@ import { Notice } from '../../components/Notice';
 import { FormTextField } from '../../components/TextField';
 import { createNameSchema } from '../../formSchemas';
 import { type ScreenProps, useStackNavigation } from '../../navigation/types';
-import { RecordLoader } from '../admin/shared/RecordLoader';
+import { RecordLoader } from '../admin/common/RecordLoader';
 import { createLocationSchema, LocationFields } from '../map/LocationFields';
 import { SITE_TYPE_ICONS } from '../sites/appearance';
 import { describeSiteContents } from './describeSiteContents';

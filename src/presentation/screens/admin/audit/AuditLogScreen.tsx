@@ -11,7 +11,7 @@ import { SelectPill } from '../../../components/Select';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/types';
-import { NoMatchState } from '../shared/NoMatchState';
+import { NoMatchState } from '../common/NoMatchState';
 import { SUBJECT_TYPES } from './appearance';
 import { AuditEntryCard } from './AuditEntryCard';
 

@@ -12,8 +12,8 @@ import { Section } from '../../../components/Section';
 import { type ScreenProps, useStackNavigation } from '../../../navigation/types';
 import { SITE_TYPE_ICONS } from '../../sites/appearance';
 import { SiteStatusPill } from '../../sites/SiteStatusPill';
-import { ConfirmedAction } from '../shared/ConfirmedAction';
-import { SummaryCard } from '../shared/SummaryCard';
+import { ConfirmedAction } from '../common/ConfirmedAction';
+import { SummaryCard } from '../common/SummaryCard';
 import { DevicesSection, OperatorsSection, PointsSection } from './SiteSections';
 
 export function AdminSiteScreen({ navigation, route }: ScreenProps<'AdminSite'>): ReactNode {

@@ -15,7 +15,7 @@ import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { type ScreenProps, useStackNavigation } from '../../../navigation/types';
 import { SITE_TYPE_ICONS } from '../../sites/appearance';
-import { NoMatchState } from '../shared/NoMatchState';
+import { NoMatchState } from '../common/NoMatchState';
 import { COVERAGE_GAPS, type CoverageGap, getCoverageGap, getOperators } from './coverage';
 
 export function AdminSitesScreen({ navigation, route }: ScreenProps<'AdminSites'>): ReactNode {

@@ -26,10 +26,10 @@ import {
 } from '../../../formSchemas';
 import type { ScreenProps } from '../../../navigation/types';
 import { DEVICE_KIND_ICONS } from '../../sites/appearance';
-import { FieldPair } from '../shared/FieldPair';
-import { FormDeleteAction } from '../shared/FormDeleteAction';
-import { RecordLoader } from '../shared/RecordLoader';
-import { useRecordForm } from '../shared/useRecordForm';
+import { FieldPair } from '../common/FieldPair';
+import { FormDeleteAction } from '../common/FormDeleteAction';
+import { RecordLoader } from '../common/RecordLoader';
+import { useRecordForm } from '../common/useRecordForm';
 
 const DEVICE_KINDS = Object.keys(DEVICE_KIND_ICONS) as Device['kind'][];
 const SETPOINT_FIELDS = ['minSet', 'maxSet', 'setpointUnit'] as const;

@@ -21,10 +21,10 @@ import {
   formatNumberInput,
 } from '../../../formSchemas';
 import type { ScreenProps } from '../../../navigation/types';
-import { FieldPair } from '../shared/FieldPair';
-import { FormDeleteAction } from '../shared/FormDeleteAction';
-import { RecordLoader } from '../shared/RecordLoader';
-import { useRecordForm } from '../shared/useRecordForm';
+import { FieldPair } from '../common/FieldPair';
+import { FormDeleteAction } from '../common/FormDeleteAction';
+import { RecordLoader } from '../common/RecordLoader';
+import { useRecordForm } from '../common/useRecordForm';
 import { StandardCodeField } from './StandardCodeField';
 import { ThresholdPreview } from './ThresholdPreview';
 

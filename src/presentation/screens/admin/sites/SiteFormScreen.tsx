@@ -14,8 +14,8 @@ import { createNameSchema, createOptionalNumberSchema, formatNumberInput } from 
 import { type ScreenProps, useStackNavigation } from '../../../navigation/types';
 import { createLocationSchema, LocationFields } from '../../map/LocationFields';
 import { SITE_TYPE_ICONS, SITE_TYPES } from '../../sites/appearance';
-import { RecordLoader } from '../shared/RecordLoader';
-import { useRecordForm } from '../shared/useRecordForm';
+import { RecordLoader } from '../common/RecordLoader';
+import { useRecordForm } from '../common/useRecordForm';
 
 export function SiteFormScreen({ route }: ScreenProps<'SiteForm'>): ReactNode {
   return route.params ? <EditSiteForm siteId={route.params.siteId} /> : <SiteForm />;

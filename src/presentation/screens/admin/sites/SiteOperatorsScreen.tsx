@@ -6,8 +6,8 @@ import { useSite } from '../../../../data/queries/sites';
 import { useUsers } from '../../../../data/queries/users';
 import { EmptyState } from '../../../components/EmptyState';
 import type { ScreenProps } from '../../../navigation/types';
-import { AssignmentScreen } from '../shared/AssignmentScreen';
-import { RecordLoader } from '../shared/RecordLoader';
+import { AssignmentScreen } from '../common/AssignmentScreen';
+import { RecordLoader } from '../common/RecordLoader';
 import { describeContacts, ROLE_ICONS } from '../users/appearance';
 
 export function SiteOperatorsScreen({ navigation, route }: ScreenProps<'SiteOperators'>): ReactNode {

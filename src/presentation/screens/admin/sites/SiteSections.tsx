@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { useStackNavigation } from '../../../navigation/types';
 import { DEVICE_KIND_ICONS } from '../../sites/appearance';
-import { RecordSection } from '../shared/RecordSection';
+import { RecordSection } from '../common/RecordSection';
 import { describeContacts, ROLE_ICONS } from '../users/appearance';
 import { getCoverageGap, getOperators } from './coverage';
 

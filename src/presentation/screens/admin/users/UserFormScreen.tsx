@@ -14,8 +14,8 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { FormTextField } from '../../../components/TextField';
 import { createNameSchema, createTextSchema, MAX_EMAIL_LENGTH, MAX_PHONE_LENGTH } from '../../../formSchemas';
 import { type ScreenProps, useStackNavigation } from '../../../navigation/types';
-import { RecordLoader } from '../shared/RecordLoader';
-import { useRecordForm } from '../shared/useRecordForm';
+import { RecordLoader } from '../common/RecordLoader';
+import { useRecordForm } from '../common/useRecordForm';
 import { ROLE_ICONS, ROLES } from './appearance';
 
 const LANGUAGES = ['zh', 'en'] as const;

@@ -13,9 +13,9 @@ import { getUsableData, QueryContent } from '../../../components/QueryState';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { type ScreenProps, useStackNavigation } from '../../../navigation/types';
 import { SITE_TYPE_ICONS } from '../../sites/appearance';
-import { ConfirmedAction } from '../shared/ConfirmedAction';
-import { RecordSection } from '../shared/RecordSection';
-import { SummaryCard } from '../shared/SummaryCard';
+import { ConfirmedAction } from '../common/ConfirmedAction';
+import { RecordSection } from '../common/RecordSection';
+import { SummaryCard } from '../common/SummaryCard';
 import { ROLE_ICONS } from './appearance';
 
 export function UserScreen({ navigation, route }: ScreenProps<'User'>): ReactNode {

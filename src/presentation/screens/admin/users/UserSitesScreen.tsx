@@ -6,7 +6,7 @@ import { useSites } from '../../../../data/queries/sites';
 import { EmptyState } from '../../../components/EmptyState';
 import type { ScreenProps } from '../../../navigation/types';
 import { SITE_TYPE_ICONS } from '../../sites/appearance';
-import { AssignmentScreen } from '../shared/AssignmentScreen';
+import { AssignmentScreen } from '../common/AssignmentScreen';
 
 export function UserSitesScreen({ navigation, route }: ScreenProps<'UserSites'>): ReactNode {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { type ScreenProps, useStackNavigation } from '../../../navigation/types';
-import { NoMatchState } from '../shared/NoMatchState';
+import { NoMatchState } from '../common/NoMatchState';
 import { describeContacts, ROLE_ICONS } from './appearance';
 
 export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactNode {
