@@ -2,9 +2,11 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
 from tests.support.assertions import assert_error, assert_invalid_field
 from tests.support.database import hold_locks, start_blocked_task
+from weirline.users.models import User
 
 NEW_USER = {"name": "Li Wei", "role": "operator"}
 LOCK_USER = "SELECT FROM users WHERE id = :id FOR NO KEY UPDATE"
@@ -40,6 +42,15 @@ async def test_reactivation_is_refused_after_identifier_was_reused(admin, operat
     await admin.fetch_json("POST", "/users", NEW_USER | {"email": operator.email})
 
     assert_error(await admin.patch(f"/users/{operator.id}", json={"active": True}), 409, "email_in_use")
+
+
+async def test_reactivation_revokes_a_session_that_outlived_deactivation(context, admin, operator):
+    async with context.session_factory.begin() as session:
+        await session.execute(update(User).filter_by(email=operator.email).values(active=False))
+
+    await admin.fetch_json("PATCH", f"/users/{operator.id}", {"active": True})
+
+    assert_error(await operator.get("/me"), 401, "unauthenticated")
 
 
 async def test_update_keeps_omitted_fields(admin, operator):

@@ -95,7 +95,8 @@ async def update_user(session: AsyncSession, user_id: UUID, patch: UserUpdate, n
     if changes.get("role") == "admin":
         # Support may have seen an operator's code, which must not give access as an admin.
         await revoke_user_codes(session, user.id)
-    if changes.get("active") is False:
+    # Reactivation revokes too: a sign-in that raced the deactivation may have left a session.
+    if "active" in changes:
         await revoke_access(session, user, now)
     publish_change(session, "access", [user.id])
     return user
