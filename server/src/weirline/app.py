@@ -45,6 +45,8 @@ def create_app(config: Config, clock: Clock, mail_sender: MailSender, jobs: Sequ
         lifespan=run_background_services,
         # The interactive documentation loads scripts from a CDN.
         docs=None,
+        # No exporter is configured, and checking for one costs time on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},
     )

@@ -46,10 +46,21 @@ async def run_job(context: AppContext, job: Job) -> None:
         )
 
 
+async def has_run_recently(context: AppContext, job: Job) -> bool:
+    """Return whether a process finished `job` in the last half interval, so that workers share the runs."""
+    async with context.session_factory() as session:
+        run = await session.get(JobRun, job.name)
+    return (
+        run is not None
+        and abs(context.clock.get_time() - run.finished_at).total_seconds() < job.interval_s / 2
+    )
+
+
 async def run_scheduled_job(context: AppContext, job: Job) -> None:
     try:
         async with asyncio.timeout(JOB_TIMEOUT_S):
-            await run_job(context, job)
+            if not await has_run_recently(context, job):
+                await run_job(context, job)
     except DATABASE_ERRORS as error:
         if not is_database_unavailable(error):
             raise

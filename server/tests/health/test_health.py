@@ -65,3 +65,18 @@ async def test_job_that_hangs_is_cancelled(context, monkeypatch, caplog):
     await asyncio.wait_for(run_scheduled_job(context, Job(wait_indefinitely, interval_s=1)), 5)
 
     assert "TimeoutError" in caplog.text
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_run_count"), [(0, 1), (600, 2), (-600, 2)])
+async def test_scheduled_job_is_skipped_only_right_after_a_run(context, clock, elapsed_s, expected_run_count):
+    runs = []
+
+    async def record_run(context, session):
+        runs.append(session)
+
+    job = Job(record_run, interval_s=600)
+    await run_scheduled_job(context, job)
+    clock.advance_time(timedelta(seconds=elapsed_s))
+    await run_scheduled_job(context, job)
+
+    assert len(runs) == expected_run_count

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from weirline.alarms.persistence import load_open_alarms, save_alarm_changes
-from weirline.bulk import execute_for_records
+from weirline.bulk import execute_for_records, transpose_records
 from weirline.ingestion import statements
 from weirline.ingestion.batch import Batch, DeviceStatus, PointState, SiteState
 from weirline.ingestion.models import RejectionReason
@@ -22,13 +22,11 @@ async def ingest_submissions(
     batch = Batch(sites)
     results = batch.apply_submissions(submissions)
 
-    await insert_readings(session, batch)
-    await execute_for_records(session, statements.UPDATE_POINTS, batch.changed_points.values())
+    await save_reports(session, batch)
     await execute_for_records(session, statements.UPDATE_DEVICES, batch.changed_devices.values())
     await execute_for_records(session, statements.UPSERT_STATE_INTERVALS, batch.intervals.values())
     await execute_for_records(session, statements.SPLIT_STATE_INTERVALS, batch.late_states)
     await execute_for_records(session, statements.INSERT_LATE_STATES, batch.late_states)
-    await execute_for_records(session, statements.UPDATE_SITES, batch.changed_sites.values())
     await save_alarm_changes(session, batch.alarm_changes, now)
     await save_rejections(session, batch.rejection_counts, now)
     publish_change(session, "report", batch.changed_sites)
@@ -64,16 +62,19 @@ async def lock_and_load_sites(session: AsyncSession, submissions: list[Submissio
     return sites
 
 
-async def insert_readings(session: AsyncSession, batch: Batch) -> None:
-    """Insert the readings, and recount those that were already stored as duplicates."""
-    if not batch.readings:
-        return
-    series_ids, times = zip(*batch.readings, strict=True)
-    values = [value for value, _ in batch.readings.values()]
-    duplicates = await session.execute(
-        statements.INSERT_READINGS, {"series_id": series_ids, "at": times, "value": values}
-    )
-    for series_id, at in duplicates:
+async def save_reports(session: AsyncSession, batch: Batch) -> None:
+    """Write the readings, points and sites, and recount already stored readings as duplicates."""
+    points, sites = batch.changed_points.values(), batch.changed_sites.values()
+    parameters = {
+        "reading_series_id": [series_id for series_id, _ in batch.readings],
+        "reading_at": [at for _, at in batch.readings],
+        "reading_value": [value for value, _ in batch.readings.values()],
+        **transpose_records(points, "series_id", "last_value", "last_at", "in_range_count"),
+        **transpose_records(
+            sites, "id", "last_report_at", "online_since", "has_outage_alarm", "clock_offset_s"
+        ),
+    }
+    for series_id, at in await session.execute(statements.SAVE_REPORTS, parameters):
         _, result = batch.readings[series_id, at]
         result.stored_count -= 1
         result.duplicate_count += 1

@@ -19,11 +19,14 @@ SELECT_DEVICES = text("""
     FROM devices WHERE site_id = ANY(:site_ids) AND archived_at IS NULL
 """)
 
-# Rolls up only the inserted rows, and returns the readings that were already stored.
-INSERT_READINGS = text("""
+# The writes that every batch needs, in one round trip. It rolls up only the inserted rows, and returns
+# the readings that were already stored.
+SAVE_REPORTS = text("""
     WITH new AS (
-        SELECT * FROM unnest(CAST(:series_id AS int[]), CAST(:at AS timestamptz[]), CAST(:value AS float8[]))
-            AS new (series_id, at, value)
+        SELECT * FROM unnest(
+            CAST(:reading_series_id AS int[]), CAST(:reading_at AS timestamptz[]),
+            CAST(:reading_value AS float8[])
+        ) AS new (series_id, at, value)
     ), inserted AS (
         INSERT INTO readings (series_id, at, value) SELECT * FROM new ON CONFLICT DO NOTHING
         RETURNING series_id, at, value
@@ -38,17 +41,24 @@ INSERT_READINGS = text("""
             max_value = greatest(rollups.max_value, excluded.max_value),
             value_sum = rollups.value_sum + excluded.value_sum,
             reading_count = rollups.reading_count + excluded.reading_count
+    ), updated_points AS (
+        UPDATE points SET last_value = new.last_value, last_at = new.last_at,
+            in_range_count = new.in_range_count
+        FROM unnest(
+            CAST(:series_id AS int[]), CAST(:last_value AS float8[]), CAST(:last_at AS timestamptz[]),
+            CAST(:in_range_count AS int[])
+        ) AS new (series_id, last_value, last_at, in_range_count)
+        WHERE points.series_id = new.series_id
+    ), updated_sites AS (
+        UPDATE sites SET last_report_at = new.last_report_at, online_since = new.online_since,
+            has_outage_alarm = new.has_outage_alarm, clock_offset_s = new.clock_offset_s
+        FROM unnest(
+            CAST(:id AS uuid[]), CAST(:last_report_at AS timestamptz[]), CAST(:online_since AS timestamptz[]),
+            CAST(:has_outage_alarm AS boolean[]), CAST(:clock_offset_s AS float8[])
+        ) AS new (id, last_report_at, online_since, has_outage_alarm, clock_offset_s)
+        WHERE sites.id = new.id
     )
     SELECT series_id, at FROM new EXCEPT SELECT series_id, at FROM inserted
-""")
-
-UPDATE_POINTS = text("""
-    UPDATE points SET last_value = new.last_value, last_at = new.last_at, in_range_count = new.in_range_count
-    FROM unnest(
-        CAST(:series_id AS int[]), CAST(:last_value AS float8[]), CAST(:last_at AS timestamptz[]),
-        CAST(:in_range_count AS int[])
-    ) AS new (series_id, last_value, last_at, in_range_count)
-    WHERE points.series_id = new.series_id
 """)
 
 UPDATE_DEVICES = text("""
@@ -110,16 +120,6 @@ INSERT_LATE_STATES = text("""
         ORDER BY previous.start_at DESC LIMIT 1
     ), '-infinity')
     ON CONFLICT DO NOTHING
-""")
-
-UPDATE_SITES = text("""
-    UPDATE sites SET last_report_at = new.last_report_at, online_since = new.online_since,
-        has_outage_alarm = new.has_outage_alarm, clock_offset_s = new.clock_offset_s
-    FROM unnest(
-        CAST(:id AS uuid[]), CAST(:last_report_at AS timestamptz[]), CAST(:online_since AS timestamptz[]),
-        CAST(:has_outage_alarm AS boolean[]), CAST(:clock_offset_s AS float8[])
-    ) AS new (id, last_report_at, online_since, has_outage_alarm, clock_offset_s)
-    WHERE sites.id = new.id
 """)
 
 UPSERT_REJECTIONS = text("""
