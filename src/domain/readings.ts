@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 export interface Thresholds {
   low: number | null;
   high: number | null;
@@ -37,5 +39,5 @@ export function getRangeBarLayout(value: number, { low, high }: Thresholds): Ran
   const start = low === null ? 0 : MARGIN;
   const end = high === null ? 1 : 1 - MARGIN;
   const marker = start + ((value - startValue) / span) * (end - start);
-  return { start, end, marker: Math.min(1, Math.max(0, marker)) };
+  return { start, end, marker: clamp(marker, 0, 1) };
 }

@@ -1,6 +1,7 @@
 import { eachDayOfInterval, eachHourOfInterval } from 'date-fns';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
+import { clamp } from './clamp';
 import { formatNumber } from './numbers';
 
 export interface Aggregate {
@@ -75,5 +76,5 @@ export function buildTimeAxis(start: number, end: number): TimeAxis {
 /** Rounds an average to three significant digits or one decimal, without leaving the range of its values. */
 export function formatAverage({ min, max, avg }: Aggregate): string {
   const rounded = Number(Math.abs(avg) >= 10 ? avg.toFixed(1) : avg.toPrecision(3));
-  return formatNumber(min === max ? min : Math.min(max, Math.max(min, rounded)));
+  return formatNumber(min === max ? min : clamp(rounded, min, max));
 }

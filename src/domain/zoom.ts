@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 export const MAX_SCALE = 8;
 
 export interface Size {
@@ -13,10 +15,6 @@ export interface Zoom {
 }
 
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Moves the content, but not past its edges. `imageSize` is fitted into `viewSize` at scale 1. */
 export function panZoom(zoom: Zoom, changeX: number, changeY: number, viewSize: Size, imageSize: Size): Zoom {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Command } from '../../../data/queries/commands';
+import { clamp } from '../../../domain/clamp';
 import { Card } from '../../components/Card';
 import { FractionBar } from '../../components/FractionBar';
 import type { IconName } from '../../components/Icon';
@@ -43,7 +44,7 @@ export function CommandStatusCard({ command }: { command: Command }): ReactNode 
   }
   const expiresAt = Date.parse(command.expiresAt);
   const totalMs = expiresAt - Date.parse(command.createdAt);
-  const remainingMs = Math.min(totalMs, Math.max(0, expiresAt - now));
+  const remainingMs = clamp(expiresAt - now, 0, totalMs);
   const tone = COMMAND_STATUS_TONES[command.status];
   return (
     <Card style={styles.card}>

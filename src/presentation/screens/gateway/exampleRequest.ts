@@ -1,4 +1,5 @@
 import type { Point, SiteDetail } from '../../../data/api/types';
+import { clamp } from '../../../domain/clamp';
 
 export const KEY_PLACEHOLDER = 'YOUR_KEY';
 
@@ -8,7 +9,7 @@ export function getReportUrl(serverUrl: string): string {
 
 /** The last reading, clamped to the limits so that trying the example raises no alarm. */
 function getExampleValue(point: Point): number {
-  return Math.min(Math.max(point.lastValue ?? 0, point.low ?? -Infinity), point.high ?? Infinity);
+  return clamp(point.lastValue ?? 0, point.low ?? -Infinity, point.high ?? Infinity);
 }
 
 function quoteShellArgument(argument: string): string {
